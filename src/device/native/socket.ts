@@ -1,0 +1,9 @@
+import type { Socket, SocketListeners } from "../types";
+
+export function openSocket(url: string, listeners: SocketListeners): Socket {
+	const socket = new WebSocket(url);
+	socket.onopen = () => listeners.onOpen();
+	socket.onmessage = (event) => listeners.onMessage(String(event.data));
+	socket.onclose = (event) => listeners.onClose(event.code);
+	return socket;
+}
