@@ -1,0 +1,31 @@
+import { NestFactory } from "@nestjs/core";
+import type { NestExpressApplication } from "@nestjs/platform-express";
+import helmet from "helmet";
+import { Logger } from "nestjs-pino";
+import { type AppDependencies, configureAppModule } from "./app.module";
+import { ApiExceptionFilter } from "./exceptions/api-exception.filter";
+import { FieldValidationPipe } from "./validation/field-validation.pipe";
+
+/** Builds the server for every entry point. The database must be migrated. */
+export async function createApp(
+	dependencies: AppDependencies,
+): Promise<NestExpressApplication> {
+	const app = await NestFactory.create<NestExpressApplication>(
+		configureAppModule(dependencies),
+		{ bufferLogs: true, abortOnError: false },
+	);
+	app.useLogger(app.get(Logger));
+	app.set("trust proxy", dependencies.settings.trustedProxyCount);
+	app.set("etag", false);
+	app.use(
+		helmet({
+			// Pages use relative URLs, and the proxy decides the scheme.
+			contentSecurityPolicy: { directives: { upgradeInsecureRequests: null } },
+			// Media is protected by its URL, and is embedded by other origins.
+			crossOriginResourcePolicy: { policy: "cross-origin" },
+		}),
+	);
+	app.useGlobalPipes(new FieldValidationPipe());
+	app.useGlobalFilters(new ApiExceptionFilter());
+	return app;
+}

@@ -1,0 +1,31 @@
+import { Global, Module, type OnApplicationShutdown } from "@nestjs/common";
+import { drizzle } from "drizzle-orm/node-postgres";
+import { Pool } from "pg";
+import { Settings } from "../settings/settings";
+import { Database } from "./database";
+import { createPool } from "./pool";
+
+@Global()
+@Module({
+	providers: [
+		{
+			provide: Pool,
+			inject: [Settings],
+			useFactory: (settings: Settings) =>
+				createPool(settings.databaseUrl, settings.databasePoolSize),
+		},
+		{
+			provide: Database,
+			inject: [Pool],
+			useFactory: (pool: Pool) => drizzle(pool, { casing: "snake_case" }),
+		},
+	],
+	exports: [Pool, Database],
+})
+export class DatabaseModule implements OnApplicationShutdown {
+	constructor(private readonly pool: Pool) {}
+
+	onApplicationShutdown(): Promise<void> {
+		return this.pool.end();
+	}
+}

@@ -1,0 +1,55 @@
+import { ApiProperty } from "@nestjs/swagger";
+import {
+	PAYMENT_STATUSES,
+	type PaymentStatus,
+	PLATFORMS,
+	type Platform,
+	USER_ROLES,
+	USER_STATUSES,
+	type UserRole,
+	type UserStatus,
+} from "../user.table";
+
+export class SocialAccountResponse {
+	id: string;
+
+	@ApiProperty({ enum: PLATFORMS, enumName: "Platform" })
+	platform: Platform;
+
+	handle: string;
+	/** Self-reported. */
+	followers: number;
+	profileUrl: string;
+}
+
+export class UserSummaryResponse {
+	id: string;
+	fullName: string;
+	photoUrl: string | null;
+}
+
+class BaseProfileResponse extends UserSummaryResponse {
+	@ApiProperty({ enum: USER_ROLES, enumName: "UserRole" })
+	role: UserRole;
+
+	bio: string | null;
+	socialAccounts: SocialAccountResponse[];
+	createdAt: Date;
+}
+
+/** What other users see. */
+export class ProfileResponse extends BaseProfileResponse {}
+
+/** What only the user sees. */
+export class UserResponse extends BaseProfileResponse {
+	email: string;
+	mobile: string;
+	photoId: string | null;
+	termsAcceptedAt: Date;
+
+	@ApiProperty({ enum: PAYMENT_STATUSES, enumName: "PaymentAccountStatus" })
+	paymentStatus: PaymentStatus;
+
+	@ApiProperty({ enum: USER_STATUSES, enumName: "UserStatus" })
+	status: UserStatus;
+}
