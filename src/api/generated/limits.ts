@@ -1,0 +1,5 @@
+// Generated from server/openapi.json by `npm run generate:api`. Do not edit.
+
+export const limits = {} as const;
+
+export const enumValues = {} as const;
