@@ -6,6 +6,7 @@ import { HealthModule } from "./health/health.module";
 import { JobModule } from "./job/job.module";
 import { LoggingModule } from "./logging/logging.module";
 import { MediaModule } from "./media/media.module";
+import { PaymentAccountModule } from "./payment/account/payment-account.module";
 import { Settings } from "./settings/settings";
 import { SettingsModule } from "./settings/settings.module";
 
@@ -21,6 +22,7 @@ export type AppDependencies = { settings: Settings; clock?: Clock };
 		HealthModule,
 		SettingsModule,
 		MediaModule,
+		PaymentAccountModule,
 	],
 })
 export class AppModule {}

@@ -78,6 +78,10 @@ export class Settings {
 	@IsNotEmpty()
 	readonly paymentApiKey: string;
 
+	@IsInt()
+	@Min(1)
+	readonly paymentTimeoutMs: number = 10_000;
+
 	@Matches(/^[A-Z]{3}$/, { message: "must be an ISO 4217 code such as USD" })
 	readonly currency: string = "USD";
 

@@ -1,0 +1,119 @@
+import express, { Request, Router } from "express";
+import { accountOperations } from "./account-operations";
+import { intentOperations } from "./intent-operations";
+import {
+	Operation,
+	Parameters,
+	ProtocolError,
+	Reply,
+	validateParameters,
+} from "./operation";
+import { State } from "./state";
+
+export type Fault = {
+	/** `timeout` drops the call; `lost_response` executes it and never answers. */
+	kind: "timeout" | "lost_response" | "rate_limit" | "server_error";
+	/** Matched against `<METHOD> <path>`. Default: every call. */
+	route?: RegExp;
+	/** How many calls fail. Default: 1. */
+	count?: number;
+};
+
+type ApiOptions = {
+	state: State;
+	secretKey: string;
+	hostedHostname: string;
+	takeFault: (route: string) => Fault["kind"] | undefined;
+	persistState: () => void;
+};
+
+function flattenJson(value: unknown, path: string[] = []): [string, string][] {
+	if (typeof value !== "object" || value === null) {
+		return [[path.join("."), String(value)]];
+	}
+	return Object.entries(value).flatMap(([key, child]) =>
+		flattenJson(child, [...path, key]),
+	);
+}
+
+function readParameters(request: Request): Parameters {
+	const isJson = request.method === "POST" && request.path.startsWith("/v2/");
+	const values = request.method === "GET" ? request.query : request.body;
+	return isJson ? Object.fromEntries(flattenJson(values ?? {})) : { ...values };
+}
+
+function executeOperation(
+	{ state, hostedHostname }: ApiOptions,
+	operation: Operation,
+	request: Request,
+	fault?: Fault["kind"],
+): Reply {
+	const parameters = readParameters(request);
+	validateParameters(operation, parameters);
+
+	const key = request.get("Idempotency-Key");
+	const fingerprint = JSON.stringify([request.path, parameters]);
+	const storedReply = key && state.idempotentReplies[key];
+	if (storedReply && storedReply.fingerprint !== fingerprint) {
+		throw new ProtocolError(
+			400,
+			"idempotency_key_reused",
+			`Idempotency-Key=${key} was first used with other parameters`,
+			"idempotency_error",
+		);
+	}
+	if (storedReply) return storedReply;
+
+	const reply =
+		fault === "server_error"
+			? new ProtocolError(500, "api_error", "Injected", "api_error").toReply()
+			: operation.execute({
+					state,
+					id: String(request.params.id),
+					parameters,
+					hostedUrl: `http://${hostedHostname}:${request.socket.localPort}`,
+				});
+	// /v1 replays failures too, whereas /v2 executes a failed call again.
+	if (key && (reply.status === 200 || request.path.startsWith("/v1/"))) {
+		const { status, body } = reply;
+		state.idempotentReplies[key] = { fingerprint, status, body };
+	}
+	return reply;
+}
+
+function handleCall(
+	options: ApiOptions,
+	operation: Operation,
+	request: Request,
+	fault?: Fault["kind"],
+): Reply {
+	try {
+		if (request.get("Authorization") !== `Bearer ${options.secretKey}`) {
+			throw new ProtocolError(401, "api_key_invalid", "Invalid API key");
+		}
+		if (fault === "rate_limit") {
+			throw new ProtocolError(429, "rate_limit", "Too many requests");
+		}
+		return executeOperation(options, operation, request, fault);
+	} catch (error) {
+		if (error instanceof ProtocolError) return error.toReply();
+		throw error;
+	}
+}
+
+export function createApiRouter(options: ApiOptions): Router {
+	const router = Router();
+	router.use("/v1", express.urlencoded());
+	router.use("/v2", express.json());
+	for (const operation of [...accountOperations, ...intentOperations]) {
+		router[operation.method](operation.path, (request, response) => {
+			const fault = options.takeFault(`${request.method} ${request.path}`);
+			if (fault === "timeout") return;
+			const reply = handleCall(options, operation, request, fault);
+			if (operation.method === "post") options.persistState();
+			if (fault === "lost_response" || reply.isWithheld) return;
+			response.status(reply.status).json(reply.body);
+		});
+	}
+	return router;
+}
