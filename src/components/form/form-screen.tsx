@@ -1,0 +1,68 @@
+import type { ReactNode } from "react";
+import { KeyboardAwareScrollView } from "react-native-keyboard-controller";
+import { ActionBar } from "~/components/screen/action-bar";
+import { Screen, type ScreenProps } from "~/components/screen/screen";
+import { useScreenLayout } from "~/components/screen/screen-context";
+import { useContentPadding } from "~/components/screen/use-content-padding";
+import { WriteButton } from "~/components/write-button";
+import { spacing } from "~/theme/themes";
+import type { FormSubmission } from "./use-form-submission";
+
+/** Leaves room for an error line under the focused field. */
+const FOCUSED_FIELD_CLEARANCE = 48;
+
+type Props = Omit<ScreenProps, "footer"> & {
+	submission: FormSubmission;
+	submitLabel: string;
+	isSubmitDisabled?: boolean;
+	isDestructive?: boolean;
+	/** Shown above the button. */
+	footerNote?: string;
+};
+
+/** A full-screen form whose main action stays above the keyboard. */
+export function FormScreen({
+	submission,
+	submitLabel,
+	isSubmitDisabled,
+	isDestructive = false,
+	footerNote,
+	children,
+	...screenProps
+}: Props) {
+	const footer = (
+		<ActionBar
+			errorMessage={submission.errorMessage}
+			note={footerNote}
+			primary={
+				<WriteButton
+					variant={isDestructive ? "destructive" : "filled"}
+					label={submitLabel}
+					isDisabled={isSubmitDisabled}
+					isLoading={submission.isSubmitting}
+					onPress={submission.submit}
+				/>
+			}
+		/>
+	);
+	return (
+		<Screen {...screenProps} footer={footer}>
+			<FormBody>{children}</FormBody>
+		</Screen>
+	);
+}
+
+function FormBody({ children }: { children: ReactNode }) {
+	const { onScroll, footerHeight } = useScreenLayout();
+	const padding = useContentPadding();
+	return (
+		<KeyboardAwareScrollView
+			bottomOffset={footerHeight + FOCUSED_FIELD_CLEARANCE}
+			onScroll={onScroll}
+			keyboardShouldPersistTaps="handled"
+			contentContainerStyle={{ ...padding, gap: spacing.md }}
+		>
+			{children}
+		</KeyboardAwareScrollView>
+	);
+}

@@ -1,0 +1,128 @@
+import { BlurTargetView } from "expo-blur";
+import { useFocusEffect } from "expo-router";
+import { BottomTabBarHeightContext } from "expo-router/js-tabs";
+import { useSetAtom } from "jotai";
+import {
+	type ReactNode,
+	useCallback,
+	useContext,
+	useMemo,
+	useRef,
+	useState,
+} from "react";
+import { View } from "react-native";
+import { KeyboardStickyView } from "react-native-keyboard-controller";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { StyleSheet } from "react-native-unistyles";
+import { BarBlur } from "~/primitives/bar-blur";
+import type { Palette } from "~/theme/palettes";
+import { Backdrop } from "./backdrop";
+import { HEADER_HEIGHT, Header, type HeaderProps } from "./header";
+import { OfflineBanner } from "./offline-banner";
+import {
+	focusedBlurTargetAtom,
+	type ScreenLayout,
+	ScreenLayoutContext,
+} from "./screen-context";
+
+const BLUR_SCROLL_OFFSET = 4;
+
+export type ScreenProps = HeaderProps & {
+	/** The cover colours that tint the screen. */
+	palette?: Palette;
+	/** Stays above the keyboard or the safe area; usually an `ActionBar`. */
+	footer?: ReactNode;
+	offlineMessage?: string;
+	children: ReactNode;
+};
+
+/** The frame of every page: backdrop, header, offline banner and footer. */
+export function Screen({
+	palette,
+	footer,
+	offlineMessage,
+	children,
+	...headerProps
+}: ScreenProps) {
+	const insets = useSafeAreaInsets();
+	const tabBarHeight = useContext(BottomTabBarHeightContext);
+	const [topInset, setTopInset] = useState(insets.top + HEADER_HEIGHT);
+	const [footerHeight, setFooterHeight] = useState(0);
+	const [isScrolled, setIsScrolled] = useState(false);
+	const blurTarget = useRef<View>(null);
+	const setFocusedBlurTarget = useSetAtom(focusedBlurTargetAtom);
+	const safeBottom = tabBarHeight ?? insets.bottom;
+	const hasFooter = Boolean(footer);
+
+	useFocusEffect(
+		useCallback(() => {
+			setFocusedBlurTarget(blurTarget);
+		}, [setFocusedBlurTarget]),
+	);
+
+	const layout = useMemo<ScreenLayout>(
+		() => ({
+			topInset,
+			bottomInset: hasFooter ? 0 : safeBottom,
+			footerHeight,
+			onScroll: ({ nativeEvent }) =>
+				setIsScrolled(nativeEvent.contentOffset.y > BLUR_SCROLL_OFFSET),
+		}),
+		[topInset, hasFooter, safeBottom, footerHeight],
+	);
+
+	return (
+		<View style={styles.screen}>
+			<BlurTargetView ref={blurTarget} style={{ flex: 1 }}>
+				<View style={styles.screen}>
+					{palette && (
+						<Backdrop
+							first={palette[0]}
+							second={palette[1]}
+							third={palette[2]}
+						/>
+					)}
+					<ScreenLayoutContext value={layout}>{children}</ScreenLayoutContext>
+				</View>
+			</BlurTargetView>
+			<View
+				style={styles.header(insets.top)}
+				onLayout={({ nativeEvent }) => setTopInset(nativeEvent.layout.height)}
+			>
+				{isScrolled && <BarBlur target={blurTarget} />}
+				<Header {...headerProps} />
+				<OfflineBanner message={offlineMessage} />
+			</View>
+			{hasFooter && (
+				<KeyboardStickyView offset={{ opened: safeBottom }}>
+					<View style={styles.footer(safeBottom)}>
+						<View
+							onLayout={({ nativeEvent }) =>
+								setFooterHeight(nativeEvent.layout.height)
+							}
+						>
+							{footer}
+						</View>
+					</View>
+				</KeyboardStickyView>
+			)}
+		</View>
+	);
+}
+
+const styles = StyleSheet.create((theme) => ({
+	screen: { flex: 1, backgroundColor: theme.colors.background },
+	header: (topInset: number) => ({
+		position: "absolute",
+		top: 0,
+		left: 0,
+		right: 0,
+		paddingTop: topInset,
+	}),
+	footer: (bottomInset: number) => ({
+		paddingBottom: bottomInset,
+		borderTopWidth: 1,
+		borderTopColor: theme.colors.divider,
+		backgroundColor: theme.colors.background,
+	}),
+}));

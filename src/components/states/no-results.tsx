@@ -1,0 +1,24 @@
+import { useTranslation } from "react-i18next";
+import { Button } from "~/primitives/button";
+import { SearchIcon } from "~/primitives/icons";
+import { EmptyState } from "./empty-state";
+
+type Props = { search: string; onClear: () => void };
+
+export function NoResults({ search, onClear }: Props) {
+	const { t } = useTranslation();
+	return (
+		<EmptyState
+			icon={SearchIcon}
+			title={t("common.noResults.title", { search })}
+			message={t("common.noResults.message")}
+			action={
+				<Button
+					variant="outlined"
+					label={t("common.noResults.action")}
+					onPress={onClear}
+				/>
+			}
+		/>
+	);
+}

@@ -1,0 +1,33 @@
+export type Palette = readonly [string, string, string];
+
+/** Tints a screen that has no cover to take its colours from. */
+export const brandPalette: Palette = ["#f2763a", "#c2255c", "#4c2a9b"];
+
+/** The first colour of each palette keeps 4.5:1 under white initials. */
+const generatedPalettes: Palette[] = [
+	["#5b3491", "#c2255c", "#f2763a"],
+	["#1f6f7e", "#14b8a6", "#163a5f"],
+	["#8f4f2f", "#f2a33a", "#5e2a3a"],
+	["#933553", "#f26b8a", "#3b2a7a"],
+	["#2b5cad", "#6aa9ff", "#2a1f66"],
+	["#2f6b43", "#9bd35a", "#14454a"],
+];
+
+/** Returns the same palette for the same `seed`, such as a record's ID. */
+export function generatePalette(seed: string): Palette {
+	const codeSum = [...seed].reduce(
+		(sum, character) => sum + character.charCodeAt(0),
+		0,
+	);
+	return generatedPalettes[codeSum % generatedPalettes.length] ?? brandPalette;
+}
+
+export function getSongPalette(song: {
+	id: string;
+	coverColors: string[];
+}): Palette {
+	const [first, second, third] = song.coverColors;
+	return first && second && third
+		? [first, second, third]
+		: generatePalette(song.id);
+}
