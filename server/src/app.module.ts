@@ -1,14 +1,20 @@
 import { type DynamicModule, Module } from "@nestjs/common";
+import { AuthModule } from "./auth/auth.module";
 import { SessionModule } from "./auth/session.module";
+import { BlockModule } from "./block/block.module";
 import { Clock } from "./clock/clock";
 import { DatabaseModule } from "./database/database.module";
 import { HealthModule } from "./health/health.module";
 import { JobModule } from "./job/job.module";
+import { LegalModule } from "./legal/legal.module";
 import { LoggingModule } from "./logging/logging.module";
 import { MediaModule } from "./media/media.module";
 import { PaymentAccountModule } from "./payment/account/payment-account.module";
+import { RateLimitModule } from "./rate-limit/rate-limit.module";
+import { ReportModule } from "./report/report.module";
 import { Settings } from "./settings/settings";
 import { SettingsModule } from "./settings/settings.module";
+import { UserModule } from "./user/user.module";
 
 /** What an entry point hands in. Every module can inject these. */
 export type AppDependencies = { settings: Settings; clock?: Clock };
@@ -19,8 +25,14 @@ export type AppDependencies = { settings: Settings; clock?: Clock };
 		DatabaseModule,
 		JobModule,
 		SessionModule,
+		RateLimitModule,
 		HealthModule,
 		SettingsModule,
+		LegalModule,
+		AuthModule,
+		UserModule,
+		BlockModule,
+		ReportModule,
 		MediaModule,
 		PaymentAccountModule,
 	],

@@ -1,18 +1,21 @@
-import { createHash, randomBytes, randomUUID } from "node:crypto";
+import { createHash, randomBytes } from "node:crypto";
 import { Injectable } from "@nestjs/common";
 import { JwtService } from "@nestjs/jwt";
-import { and, eq, ne, sql } from "drizzle-orm";
+import { and, eq, inArray, lt, ne, sql } from "drizzle-orm";
 import { Clock } from "../clock/clock";
-import { SECOND_MS } from "../clock/durations";
+import { addMilliseconds, DAY_MS, SECOND_MS } from "../clock/durations";
 import { Database, type Executor } from "../database/database";
+import { JobTask } from "../job/job-task.decorator";
 import { users } from "../user/user.table";
 import type { AuthenticatedUser } from "./auth.decorators";
 import { InvalidTokenException, SuspendedException } from "./auth.exceptions";
 import type { TokensResponse } from "./models/tokens.response";
-import { sessions } from "./session.table";
+import { refreshTokens, sessions } from "./session.table";
 
 const ACCESS_TOKEN_LIFETIME_SEC = 15 * 60;
 export const SESSION_IDLE_DAYS = 90;
+/** How long an exchanged refresh token is kept, to detect its reuse. */
+const SPENT_TOKEN_RETENTION_MS = 7 * DAY_MS;
 
 type AccessClaims = { sid: string; exp: number };
 
@@ -34,17 +37,61 @@ export class SessionService {
 	}
 
 	async createSession(userId: string, executor: Executor = this.database) {
-		const id = randomUUID();
 		const now = this.clock.now();
-		const tokens = this.issueTokens(id);
-		await executor.insert(sessions).values({
-			id,
-			userId,
-			tokenHash: hashToken(tokens.refreshToken),
-			createdAt: now,
-			refreshedAt: now,
+		const [session] = await executor
+			.insert(sessions)
+			.values({ userId, createdAt: now, refreshedAt: now })
+			.returning();
+		return this.issueTokens(executor, session.id, null);
+	}
+
+	/**
+	 * A token can be exchanged until one of its successors is, because a
+	 * response may be lost. Any later use shows theft, and ends the session.
+	 */
+	async refreshSession(refreshToken: string): Promise<TokensResponse> {
+		const tokenHash = hashToken(refreshToken);
+		const tokens = await this.database.transaction(async (transaction) => {
+			const [row] = await transaction
+				.select({
+					session: sessions,
+					token: refreshTokens,
+					status: users.status,
+				})
+				.from(refreshTokens)
+				.innerJoin(sessions, eq(sessions.id, refreshTokens.sessionId))
+				.innerJoin(users, eq(users.id, sessions.userId))
+				.where(eq(refreshTokens.tokenHash, tokenHash))
+				.for("update", { of: sessions });
+			if (!row) {
+				return undefined;
+			}
+			const { session, token, status } = row;
+			if (![tokenHash, token.parentHash].includes(session.previousTokenHash)) {
+				await transaction.delete(sessions).where(eq(sessions.id, session.id));
+				return undefined;
+			}
+			if (status === "suspended") {
+				throw new SuspendedException(session.userId);
+			}
+			await this.spendToken(transaction, session.id, tokenHash);
+			return this.issueTokens(transaction, session.id, tokenHash);
 		});
+		// Thrown outside the transaction, so that a revocation is committed.
+		if (!tokens) {
+			throw new InvalidTokenException("refreshToken");
+		}
 		return tokens;
+	}
+
+	async endSession(refreshToken: string): Promise<void> {
+		const sessionIds = this.database
+			.select({ id: refreshTokens.sessionId })
+			.from(refreshTokens)
+			.where(eq(refreshTokens.tokenHash, hashToken(refreshToken)));
+		await this.database
+			.delete(sessions)
+			.where(inArray(sessions.id, sessionIds));
 	}
 
 	/** Reads the database on every call, so that a revocation acts at once. */
@@ -79,13 +126,55 @@ export class SessionService {
 			);
 	}
 
-	private issueTokens(sessionId: string): TokensResponse {
+	@JobTask("end_idle_sessions", { cron: "10 3 * * *" })
+	async endIdleSessions(): Promise<void> {
+		const cutoff = addMilliseconds(
+			this.clock.now(),
+			-SESSION_IDLE_DAYS * DAY_MS,
+		);
+		await this.database
+			.delete(sessions)
+			.where(lt(sessions.refreshedAt, cutoff));
+	}
+
+	private async spendToken(
+		executor: Executor,
+		sessionId: string,
+		tokenHash: string,
+	) {
+		const now = this.clock.now();
+		await executor
+			.update(sessions)
+			.set({ previousTokenHash: tokenHash, refreshedAt: now })
+			.where(eq(sessions.id, sessionId));
+		const cutoff = addMilliseconds(now, -SPENT_TOKEN_RETENTION_MS);
+		await executor
+			.delete(refreshTokens)
+			.where(
+				and(
+					eq(refreshTokens.sessionId, sessionId),
+					lt(refreshTokens.createdAt, cutoff),
+					ne(refreshTokens.tokenHash, tokenHash),
+				),
+			);
+	}
+
+	private async issueTokens(
+		executor: Executor,
+		sessionId: string,
+		parentHash: string | null,
+	): Promise<TokensResponse> {
+		const refreshToken = randomBytes(32).toString("base64url");
+		await executor.insert(refreshTokens).values({
+			tokenHash: hashToken(refreshToken),
+			sessionId,
+			parentHash,
+			createdAt: this.clock.now(),
+		});
 		const iat = this.getUnixTime();
 		const exp = iat + ACCESS_TOKEN_LIFETIME_SEC;
-		return {
-			accessToken: this.jwtService.sign({ sid: sessionId, iat, exp }),
-			refreshToken: `${sessionId}.${randomBytes(32).toString("base64url")}`,
-		};
+		const accessToken = this.jwtService.sign({ sid: sessionId, iat, exp });
+		return { accessToken, refreshToken };
 	}
 
 	private verifyAccessToken(accessToken: string): AccessClaims {

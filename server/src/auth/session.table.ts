@@ -1,4 +1,4 @@
-import { index, pgTable, text, uuid } from "drizzle-orm/pg-core";
+import { index, integer, pgTable, text, uuid } from "drizzle-orm/pg-core";
 import { idColumn, timeColumn } from "../database/columns";
 import { users } from "../user/user.table";
 
@@ -10,12 +10,33 @@ export const sessions = pgTable(
 		userId: uuid()
 			.notNull()
 			.references(() => users.id),
-		/** The refresh token that was last issued. */
-		tokenHash: text().notNull(),
-		/** Its predecessor, valid until `tokenHash` is used. */
+		/** The refresh token that was last exchanged. */
 		previousTokenHash: text(),
 		createdAt: timeColumn().notNull(),
 		refreshedAt: timeColumn().notNull(),
 	},
 	(table) => [index("sessions_user_index").on(table.userId)],
 );
+
+export const refreshTokens = pgTable(
+	"refresh_tokens",
+	{
+		tokenHash: text().primaryKey(),
+		sessionId: uuid()
+			.notNull()
+			.references(() => sessions.id, { onDelete: "cascade" }),
+		/** The token that was exchanged for this one. */
+		parentHash: text(),
+		createdAt: timeColumn().notNull(),
+	},
+	(table) => [index("refresh_tokens_session_index").on(table.sessionId)],
+);
+
+export const resetCodes = pgTable("reset_codes", {
+	userId: uuid()
+		.primaryKey()
+		.references(() => users.id),
+	codeHash: text().notNull(),
+	attemptCount: integer().notNull(),
+	expiresAt: timeColumn().notNull(),
+});

@@ -31,3 +31,7 @@ export function getTextError(
 	}
 	return length > maxLength ? "too_long" : undefined;
 }
+
+export function normalizeEmail(email: string): string {
+	return trimText(email).toLowerCase();
+}

@@ -38,7 +38,10 @@ class BaseProfileResponse extends UserSummaryResponse {
 }
 
 /** What other users see. */
-export class ProfileResponse extends BaseProfileResponse {}
+export class ProfileResponse extends BaseProfileResponse {
+	/** Whether the viewer has blocked this user. */
+	isBlocked: boolean;
+}
 
 /** What only the user sees. */
 export class UserResponse extends BaseProfileResponse {

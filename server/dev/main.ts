@@ -1,0 +1,29 @@
+import { createApp } from "../src/create-app";
+import { migrateDatabase } from "../src/database/migrate-database";
+import { exitWithError } from "../src/exceptions/startup-error";
+import { createMissingDatabase } from "./database-admin";
+import { loadDevSettings } from "./dev-settings";
+import { type ReceivedMail, startSmtpSink } from "./smtp-sink";
+
+function printMail({ to, subject, text }: ReceivedMail): void {
+	console.log(`\nMail to ${to}: ${subject}\n\n${text}`);
+}
+
+async function startDevServer(): Promise<void> {
+	const settings = loadDevSettings();
+	const { pathname } = new URL(settings.databaseUrl);
+	await createMissingDatabase(decodeURIComponent(pathname.slice(1)));
+	await migrateDatabase(settings.databaseUrl);
+	const smtpSink = await startSmtpSink(settings.port + 2, printMail);
+
+	const app = await createApp({ settings });
+	// The browser preview has another origin. A phone needs no CORS.
+	app.enableCors({ exposedHeaders: ["Retry-After"], maxAge: 3600 });
+	app.enableShutdownHooks();
+	await app.listen(settings.port, settings.listenAddress);
+
+	console.log(`API        ${settings.publicUrl}`);
+	console.log(`SMTP sink  ${smtpSink.url} (mail is printed here)`);
+}
+
+startDevServer().catch(exitWithError);
