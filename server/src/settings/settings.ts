@@ -22,6 +22,11 @@ const HTTP_URL = {
 const TRANSFER_COUNTRIES =
 	"US CA GB CH AT BE BG CY CZ DE DK EE ES FI FR GR HR HU IE IS IT LI LT LU LV MT NL NO PL PT RO SE SI SK";
 
+function hasTwoDecimals(currency: string): boolean {
+	const format = new Intl.NumberFormat("en", { style: "currency", currency });
+	return format.resolvedOptions().maximumFractionDigits === 2;
+}
+
 const ToList = () =>
 	Transform(({ value }) => String(value).toUpperCase().match(/\w+/g) ?? []);
 const ToBaseUrl = () =>
@@ -82,7 +87,9 @@ export class Settings {
 	@Min(1)
 	readonly paymentTimeoutMs: number = 10_000;
 
-	@Matches(/^[A-Z]{3}$/, { message: "must be an ISO 4217 code such as USD" })
+	@IsIn(Intl.supportedValuesOf("currency").filter(hasTwoDecimals), {
+		message: "must be the ISO 4217 code of a currency with two decimals",
+	})
 	readonly currency: string = "USD";
 
 	@ToList()
