@@ -1,5 +1,6 @@
 import auth from "./en/auth.json";
 import common from "./en/common.json";
+import countries from "./en/countries.json";
 import dashboard from "./en/dashboard.json";
 import errors from "./en/errors.json";
 import fieldErrors from "./en/field-errors.json";
@@ -15,6 +16,7 @@ import songs from "./en/songs.json";
 export const english = {
 	auth,
 	common,
+	countries,
 	dashboard,
 	errors,
 	fieldErrors,
