@@ -3,17 +3,22 @@ import { AuthModule } from "./auth/auth.module";
 import { SessionModule } from "./auth/session.module";
 import { BlockModule } from "./block/block.module";
 import { Clock } from "./clock/clock";
+import { DashboardModule } from "./dashboard/dashboard.module";
 import { DatabaseModule } from "./database/database.module";
+import { FeeModule } from "./fee/fee.module";
 import { HealthModule } from "./health/health.module";
 import { JobModule } from "./job/job.module";
 import { LegalModule } from "./legal/legal.module";
 import { LoggingModule } from "./logging/logging.module";
 import { MediaModule } from "./media/media.module";
 import { PaymentAccountModule } from "./payment/account/payment-account.module";
+import { ProofModule } from "./proof/proof.module";
 import { RateLimitModule } from "./rate-limit/rate-limit.module";
 import { ReportModule } from "./report/report.module";
+import { RequestModule } from "./request/request.module";
 import { Settings } from "./settings/settings";
 import { SettingsModule } from "./settings/settings.module";
+import { SongModule } from "./song/song.module";
 import { UserModule } from "./user/user.module";
 
 /** What an entry point hands in. Every module can inject these. */
@@ -35,6 +40,11 @@ export type AppDependencies = { settings: Settings; clock?: Clock };
 		ReportModule,
 		MediaModule,
 		PaymentAccountModule,
+		SongModule,
+		RequestModule,
+		ProofModule,
+		FeeModule,
+		DashboardModule,
 	],
 })
 export class AppModule {}

@@ -1,0 +1,167 @@
+import { Injectable } from "@nestjs/common";
+import { and, desc, eq, isNull, type SQL, sql } from "drizzle-orm";
+import { Database } from "../database/database";
+import { RecordNotFoundException } from "../exceptions/api-exception";
+import { MediaUrlService } from "../media/media-url.service";
+import { getNewestFirstBound } from "../pagination/cursor";
+import type { PageQuery } from "../pagination/models/page-query.dto";
+import { type Page, toPage } from "../pagination/page";
+import { requests } from "../request/request.table";
+import { matchesSearch } from "../search/search-condition";
+import type { BrowseSongsQuery } from "./models/song.dto";
+import type { SongResponse } from "./models/song.response";
+import { IS_LISTED, songs } from "./song.table";
+import { type SongRecord, toSongResponse } from "./song-mapping";
+import { OWNER_FIELDS, owners, ownerTotals } from "./song-owner";
+import { isSongOffered, isSongReadableBy } from "./song-visibility";
+
+/** The number of newest songs that a search scans before it uses the index. */
+export const SEARCH_WINDOW_SIZE = 5000;
+
+type Viewer = { id: string; role: string };
+
+const VIEWER_ID = sql.placeholder("viewerId");
+const ROW_LIMIT = sql.placeholder("rowLimit");
+const IS_AFTER_CURSOR = sql`(${songs.createdAt}, ${songs.id}) < (${sql.placeholder("cursorTime")}, ${sql.placeholder("cursorId")})`;
+const HAS_GENRE = eq(songs.genre, sql.placeholder("genre"));
+const IS_OWN = and(eq(songs.ownerId, VIEWER_ID), isNull(songs.deletedAt));
+
+function selectSongs(database: Database) {
+	return database
+		.select({
+			song: songs,
+			...OWNER_FIELDS,
+			openRequestId: sql<string | null>`(
+				select ${requests.id} from ${requests}
+				where ${requests.songId} = ${songs.id}
+					and ${requests.influencerId} = ${VIEWER_ID} and ${requests.isOpen}
+			)`,
+		})
+		.from(songs)
+		.innerJoin(owners, eq(owners.id, songs.ownerId))
+		.leftJoin(ownerTotals, eq(ownerTotals.userId, songs.ownerId));
+}
+
+function prepareQueries(database: Database) {
+	const preparePage = (name: string, condition: SQL | undefined) =>
+		selectSongs(database)
+			.where(and(condition, IS_AFTER_CURSOR))
+			.orderBy(desc(songs.createdAt), desc(songs.id))
+			.limit(ROW_LIMIT)
+			.prepare(name);
+	const prepareDetail = (name: string, condition: SQL | undefined) =>
+		selectSongs(database)
+			.where(and(eq(songs.id, sql.placeholder("songId")), condition))
+			.prepare(name);
+	const isBrowsable = and(IS_LISTED, isSongOffered());
+	return {
+		ownPage: preparePage("own_songs", IS_OWN),
+		browsePage: preparePage("browse_songs", isBrowsable),
+		genrePage: preparePage(
+			"browse_songs_by_genre",
+			and(isBrowsable, HAS_GENRE),
+		),
+		ownDetail: prepareDetail("own_song", IS_OWN),
+		sharedDetail: prepareDetail("shared_song", isSongReadableBy(VIEWER_ID)),
+	};
+}
+
+function getPageParameters(viewer: Viewer, query: BrowseSongsQuery) {
+	return {
+		...getNewestFirstBound(query.cursor),
+		viewerId: viewer.id,
+		genre: query.genre,
+		rowLimit: query.limit + 1,
+	};
+}
+
+@Injectable()
+export class SongQueryService {
+	private readonly queries: ReturnType<typeof prepareQueries>;
+
+	constructor(
+		private readonly database: Database,
+		private readonly mediaUrls: MediaUrlService,
+	) {
+		this.queries = prepareQueries(database);
+	}
+
+	async getSong(viewer: Viewer, songId: string): Promise<SongResponse> {
+		const { ownDetail, sharedDetail } = this.queries;
+		const query = viewer.role === "influencer" ? sharedDetail : ownDetail;
+		const [record] = await query.execute({ viewerId: viewer.id, songId });
+		if (!record) throw new RecordNotFoundException("song", songId);
+		return toSongResponse(record, viewer.id, this.mediaUrls);
+	}
+
+	async listOwnSongs(
+		owner: Viewer,
+		query: PageQuery,
+	): Promise<Page<SongResponse>> {
+		const records = await this.queries.ownPage.execute(
+			getPageParameters(owner, query),
+		);
+		return this.toSongPage(records, owner, query.limit);
+	}
+
+	async browseSongs(
+		viewer: Viewer,
+		query: BrowseSongsQuery,
+	): Promise<Page<SongResponse>> {
+		const { browsePage, genrePage } = this.queries;
+		const parameters = getPageParameters(viewer, query);
+		const records = query.search
+			? await this.searchSongs(query.search, parameters)
+			: await (query.genre ? genrePage : browsePage).execute(parameters);
+		return this.toSongPage(records, viewer, query.limit);
+	}
+
+	/**
+	 * Scanning newest first is slow for a term that only old songs have, and the
+	 * trigram index is slow for a common one. So a bounded scan runs first, and
+	 * the index takes over when that does not fill the page. Neither query is
+	 * prepared, because the plan depends on the term.
+	 */
+	private async searchSongs(
+		search: string,
+		parameters: ReturnType<typeof getPageParameters>,
+	): Promise<SongRecord[]> {
+		const isInRange = and(
+			IS_LISTED,
+			IS_AFTER_CURSOR,
+			parameters.genre && HAS_GENRE,
+		);
+		const selectCandidates = (candidates: SQL) =>
+			selectSongs(this.database)
+				.innerJoin(
+					sql`(${candidates}) candidate`,
+					sql`candidate.id = ${songs.id}`,
+				)
+				.where(isSongOffered())
+				.orderBy(sql`candidate.created_at desc, candidate.id desc`)
+				.limit(ROW_LIMIT)
+				.execute(parameters);
+
+		const recentRecords = await selectCandidates(sql`
+			select id, created_at from (
+				select id, created_at, search_text from ${songs} where ${isInRange}
+				order by created_at desc, id desc limit ${SEARCH_WINDOW_SIZE}
+			) recent where ${matchesSearch(sql`recent.search_text`, search)}`);
+		if (recentRecords.length === parameters.rowLimit) return recentRecords;
+
+		return selectCandidates(sql`
+			with matches as materialized (
+				select id, created_at from ${songs}
+				where ${isInRange} and ${matchesSearch(songs.searchText, search)}
+			) select * from matches order by created_at desc, id desc`);
+	}
+
+	private toSongPage(records: SongRecord[], viewer: Viewer, limit: number) {
+		return toPage(
+			records,
+			limit,
+			({ song }) => [song.createdAt, song.id],
+			(record) => toSongResponse(record, viewer.id, this.mediaUrls),
+		);
+	}
+}
