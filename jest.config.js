@@ -34,10 +34,14 @@ function createProject(platform) {
 			"react-native-unistyles/mocks",
 			"<rootDir>/test/setup/native-modules.ts",
 		],
+		setupFilesAfterEnv: ["<rootDir>/test/setup/after-environment.ts"],
+		clearMocks: true,
 	};
 }
 
 module.exports = {
 	projects: [createProject("ios"), createProject("android")],
+	globalSetup: "<rootDir>/test/setup/global-setup.js",
+	globalTeardown: "<rootDir>/test/setup/global-teardown.js",
 	testTimeout: 60_000,
 };

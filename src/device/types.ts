@@ -38,6 +38,8 @@ export type SystemNotification = {
 	path: string;
 };
 
+export type NotificationTap = Pick<SystemNotification, "id" | "path">;
+
 export interface SystemNotifications {
 	getPermission(): Promise<NotificationPermission>;
 	/** `channelName` is shown in Android's notification settings. */
@@ -46,7 +48,7 @@ export interface SystemNotifications {
 	dismiss(id: string): Promise<void>;
 	dismissAll(): Promise<void>;
 	/** Also reports, once, the tap that launched the app. Returns the unsubscribe function. */
-	subscribeToTaps(listener: (path: string) => void): () => void;
+	subscribeToTaps(listener: (tap: NotificationTap) => void): () => void;
 }
 
 /** The capabilities of a phone that a browser or a test runner lacks. */

@@ -14,3 +14,37 @@ jest.mock("@shopify/flash-list/dist/recyclerview/utils/measureLayout", () => {
 		measureItemLayout: () => ({ ...viewport, height: 72 }),
 	};
 });
+
+jest.mock("expo-network", () => require("./expo-network"));
+
+jest.mock("expo-crypto", () => ({
+	randomUUID: require("node:crypto").randomUUID,
+}));
+
+jest.mock("expo-clipboard", () => {
+	let text = "";
+	return {
+		getStringAsync: async () => text,
+		setStringAsync: async (newText: string) => {
+			text = newText;
+			return true;
+		},
+	};
+});
+
+jest.mock("expo-web-browser", () => ({
+	openBrowserAsync: jest.fn(async () => ({ type: "opened" })),
+}));
+
+// A test plays the native side by firing this element's events.
+jest.mock("react-native-video", () => ({
+	...jest.requireActual("react-native-video/lib/types"),
+	__esModule: true,
+	default: "Video",
+	Video: "Video",
+}));
+
+jest.mock("@gorhom/bottom-sheet", () => ({
+	__esModule: true,
+	...require("@gorhom/bottom-sheet/mock"),
+}));

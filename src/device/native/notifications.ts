@@ -49,9 +49,10 @@ export const notifications: SystemNotifications = {
 	subscribeToTaps(listener) {
 		const handleResponse = (response: Notifications.NotificationResponse) => {
 			Notifications.clearLastNotificationResponse();
-			const path = response.notification.request.content.data?.path;
+			const { identifier, content } = response.notification.request;
+			const path = content.data?.path;
 			if (typeof path === "string") {
-				listener(path);
+				listener({ id: identifier, path });
 			}
 		};
 		const launchResponse = Notifications.getLastNotificationResponse();
