@@ -1,3 +1,4 @@
+import { ApiPropertyOptional } from "@nestjs/swagger";
 import { Type } from "class-transformer";
 import {
 	IsInteger,
@@ -13,5 +14,6 @@ export class PageQuery {
 
 	@Type(() => Number)
 	@IsInteger({ minimum: 1, maximum: 100 })
+	@ApiPropertyOptional()
 	limit: number = 20;
 }
