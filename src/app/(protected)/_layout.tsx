@@ -1,8 +1,14 @@
 import { Stack } from "expo-router";
+import { PlayerHost } from "~/components/player/player-host";
 
 // A link to a record opens it on top of the tabs, so that Back leads home.
 export const unstable_settings = { anchor: "(tabs)" };
 
 export default function ProtectedLayout() {
-	return <Stack screenOptions={{ headerShown: false }} />;
+	return (
+		<>
+			<Stack screenOptions={{ headerShown: false }} />
+			<PlayerHost />
+		</>
+	);
 }

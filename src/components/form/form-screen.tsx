@@ -1,5 +1,8 @@
-import type { ReactNode } from "react";
-import { KeyboardAwareScrollView } from "react-native-keyboard-controller";
+import type { Ref } from "react";
+import {
+	KeyboardAwareScrollView,
+	type KeyboardAwareScrollViewRef,
+} from "react-native-keyboard-controller";
 import { ActionBar } from "~/components/screen/action-bar";
 import { Screen, type ScreenProps } from "~/components/screen/screen";
 import { useScreenLayout } from "~/components/screen/screen-context";
@@ -18,6 +21,7 @@ type Props = Omit<ScreenProps, "footer"> & {
 	isDestructive?: boolean;
 	/** Shown above the button. */
 	footerNote?: string;
+	scrollRef?: Ref<KeyboardAwareScrollViewRef>;
 };
 
 /** A full-screen form whose main action stays above the keyboard. */
@@ -27,6 +31,7 @@ export function FormScreen({
 	isSubmitDisabled,
 	isDestructive = false,
 	footerNote,
+	scrollRef,
 	children,
 	...screenProps
 }: Props) {
@@ -47,16 +52,20 @@ export function FormScreen({
 	);
 	return (
 		<Screen {...screenProps} footer={footer}>
-			<FormBody>{children}</FormBody>
+			<FormBody scrollRef={scrollRef}>{children}</FormBody>
 		</Screen>
 	);
 }
 
-function FormBody({ children }: { children: ReactNode }) {
+function FormBody({
+	scrollRef,
+	children,
+}: Pick<Props, "scrollRef" | "children">) {
 	const { onScroll, footerHeight } = useScreenLayout();
 	const padding = useContentPadding();
 	return (
 		<KeyboardAwareScrollView
+			ref={scrollRef}
 			bottomOffset={footerHeight + FOCUSED_FIELD_CLEARANCE}
 			onScroll={onScroll}
 			keyboardShouldPersistTaps="handled"

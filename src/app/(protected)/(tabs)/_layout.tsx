@@ -1,5 +1,6 @@
 import { Tabs } from "expo-router/js-tabs";
 import { TabBar } from "~/components/navigation/tab-bar";
+import { MiniPlayer } from "~/components/player/mini-player";
 import { useSession } from "~/state/session";
 
 export default function TabsLayout() {
@@ -7,7 +8,7 @@ export default function TabsLayout() {
 	return (
 		<Tabs
 			screenOptions={{ headerShown: false }}
-			tabBar={(props) => <TabBar {...props} />}
+			tabBar={(props) => <TabBar {...props} accessory={<MiniPlayer />} />}
 		>
 			<Tabs.Protected guard={isOwner}>
 				<Tabs.Screen name="my-songs" />

@@ -1,1 +1,1 @@
-export { NotFoundPage as default } from "~/pages/not-found";
+export { BrowsePage as default } from "~/pages/browse";
