@@ -1,8 +1,10 @@
+import path from "node:path";
 import { createApp } from "../src/create-app";
 import { migrateDatabase } from "../src/database/migrate-database";
 import { exitWithError } from "../src/exceptions/startup-error";
 import { createMissingDatabase } from "./database-admin";
-import { loadDevSettings } from "./dev-settings";
+import { getStateDirectory, loadDevSettings } from "./dev-settings";
+import { startPaymentStandIn } from "./payment-stand-in/server";
 import { type ReceivedMail, startSmtpSink } from "./smtp-sink";
 
 function printMail({ to, subject, text }: ReceivedMail): void {
@@ -15,6 +17,13 @@ async function startDevServer(): Promise<void> {
 	await createMissingDatabase(decodeURIComponent(pathname.slice(1)));
 	await migrateDatabase(settings.databaseUrl);
 	const smtpSink = await startSmtpSink(settings.port + 2, printMail);
+	const paymentStandIn = await startPaymentStandIn({
+		secretKey: settings.paymentApiKey,
+		port: settings.port + 1,
+		listenAddress: settings.listenAddress,
+		hostedHostname: new URL(settings.publicUrl).hostname,
+		stateFile: path.join(getStateDirectory(settings), "payments.json"),
+	});
 
 	const app = await createApp({ settings });
 	// The browser preview has another origin. A phone needs no CORS.
@@ -23,6 +32,7 @@ async function startDevServer(): Promise<void> {
 	await app.listen(settings.port, settings.listenAddress);
 
 	console.log(`API        ${settings.publicUrl}`);
+	console.log(`Payments   ${paymentStandIn.url} (stand-in)`);
 	console.log(`SMTP sink  ${smtpSink.url} (mail is printed here)`);
 }
 

@@ -2,6 +2,7 @@ import express, { Request, Router } from "express";
 import { accountOperations } from "./account-operations";
 import { intentOperations } from "./intent-operations";
 import {
+	FaultKind,
 	Operation,
 	Parameters,
 	ProtocolError,
@@ -10,20 +11,11 @@ import {
 } from "./operation";
 import { State } from "./state";
 
-export type Fault = {
-	/** `timeout` drops the call; `lost_response` executes it and never answers. */
-	kind: "timeout" | "lost_response" | "rate_limit" | "server_error";
-	/** Matched against `<METHOD> <path>`. Default: every call. */
-	route?: RegExp;
-	/** How many calls fail. Default: 1. */
-	count?: number;
-};
-
 type ApiOptions = {
 	state: State;
 	secretKey: string;
 	hostedHostname: string;
-	takeFault: (route: string) => Fault["kind"] | undefined;
+	takeFault: (route: string) => FaultKind | undefined;
 	persistState: () => void;
 };
 
@@ -46,7 +38,7 @@ function executeOperation(
 	{ state, hostedHostname }: ApiOptions,
 	operation: Operation,
 	request: Request,
-	fault?: Fault["kind"],
+	fault?: FaultKind,
 ): Reply {
 	const parameters = readParameters(request);
 	validateParameters(operation, parameters);
@@ -71,6 +63,7 @@ function executeOperation(
 					state,
 					id: String(request.params.id),
 					parameters,
+					fault,
 					hostedUrl: `http://${hostedHostname}:${request.socket.localPort}`,
 				});
 	// /v1 replays failures too, whereas /v2 executes a failed call again.
@@ -85,7 +78,7 @@ function handleCall(
 	options: ApiOptions,
 	operation: Operation,
 	request: Request,
-	fault?: Fault["kind"],
+	fault?: FaultKind,
 ): Reply {
 	try {
 		if (request.get("Authorization") !== `Bearer ${options.secretKey}`) {

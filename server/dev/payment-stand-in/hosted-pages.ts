@@ -60,11 +60,11 @@ export const AUTHENTICATION_FORM: OutcomeForm<AuthenticationOutcome> = {
 };
 
 const STYLES = html`<style>
-	form > .button { width: 100%; }
-	.choices { padding-block: 0; }
+	body > footer { display: none; }
+	.choices { margin-top: 0; padding-block: 0; }
 	.choices button { display: block; width: 100%; padding: 12px 0; border: 0; border-radius: 0;
 		background: none; color: inherit; font: inherit; text-align: start; cursor: pointer; }
-	.choices button + button { border-top: 1px solid color-mix(in srgb, currentColor 13%, transparent); }
+	.choices button + button { border-top: 1px solid var(--divider); }
 	.choices button:hover, .choices button:active { opacity: 0.6; }
 	.choices strong { display: block; font-weight: 500; }
 </style>`;

@@ -17,11 +17,13 @@ const DECLINE_CODES: Partial<Record<CardOutcome, string>> = {
 	authentication_required: "authentication_required",
 };
 
-/** Like the provider, skips the transfer if the destination has lost its capability. */
-export function chargeIntent(state: State, intent: Intent): void {
+export function chargeIntent(
+	state: State,
+	intent: Intent,
+	hasTransfer = true,
+): void {
 	const { requestId, customerId, destination, amount } = intent;
-	const isTransferable = state.accounts[destination].outcome === "active";
-	const transferId = isTransferable ? createId("tr") : null;
+	const transferId = hasTransfer ? createId("tr") : null;
 	if (transferId) {
 		state.transfers[transferId] = {
 			id: transferId,
@@ -31,7 +33,14 @@ export function chargeIntent(state: State, intent: Intent): void {
 		};
 	}
 	const id = createId("ch");
-	state.charges[id] = { id, requestId, customerId, amount, transferId };
+	state.charges[id] = {
+		id,
+		requestId,
+		customerId,
+		amount,
+		transferId,
+		isRefunded: false,
+	};
 	intent.status = "succeeded";
 	intent.chargeId = id;
 }
@@ -47,7 +56,12 @@ function formatIntent({ state, parameters }: OperationInput, intent: Intent) {
 		currency: intent.currency,
 		latest_charge:
 			charge && isExpanded
-				? { id: charge.id, object: "charge", transfer: charge.transferId }
+				? {
+						id: charge.id,
+						object: "charge",
+						transfer: charge.transferId,
+						refunded: charge.isRefunded,
+					}
 				: intent.chargeId,
 		next_action:
 			intent.status === "requires_action"
@@ -132,7 +146,7 @@ function confirmIntent(input: OperationInput): Reply {
 		};
 		return { status: 402, body: { error } };
 	}
-	chargeIntent(state, intent);
+	chargeIntent(state, intent, input.fault !== "missing_transfer");
 	return {
 		...createReply(formatIntent(input, intent)),
 		isWithheld: card.outcome === "timeout",

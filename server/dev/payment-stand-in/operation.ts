@@ -3,7 +3,19 @@ import { State } from "./state";
 /** Flat parameters, keyed as on the wire: `a[b]` for /v1 and `a.b` for /v2 bodies. */
 export type Parameters = Record<string, string>;
 
+/**
+ * `timeout` drops a call, and `lost_response` executes it without answering.
+ * `missing_transfer` makes a confirmation charge the card and transfer nothing.
+ */
+export type FaultKind =
+	| "timeout"
+	| "lost_response"
+	| "rate_limit"
+	| "server_error"
+	| "missing_transfer";
+
 export type OperationInput = {
+	fault?: FaultKind;
 	state: State;
 	/** The `:id` path segment. */
 	id: string;

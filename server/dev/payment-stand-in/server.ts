@@ -1,13 +1,21 @@
 import { once } from "node:events";
 import { AddressInfo } from "node:net";
 import express from "express";
-import { createApiRouter, Fault } from "./api-router";
+import { createApiRouter } from "./api-router";
 import { createHostedRouter } from "./hosted-router";
+import type { FaultKind } from "./operation";
 import { loadState, saveState } from "./state";
 
-const SECRET_KEY = "sk_test_stand_in";
+type Fault = {
+	kind: FaultKind;
+	/** Matched against `<METHOD> <path>`. Default: every call. */
+	route?: RegExp;
+	/** How many calls fail. Default: 1. */
+	count?: number;
+};
 
 type PaymentStandInOptions = {
+	secretKey?: string;
 	port?: number;
 	listenAddress?: string;
 	/** The name by which a browser or a phone reaches the hosted pages. */
@@ -20,6 +28,7 @@ export type PaymentStandIn = Awaited<ReturnType<typeof startPaymentStandIn>>;
 
 /** Serves the part of the provider's protocol that the adapter uses. */
 export async function startPaymentStandIn({
+	secretKey = "sk_test_cuebird",
 	port = 0,
 	listenAddress = "127.0.0.1",
 	hostedHostname = "127.0.0.1",
@@ -39,7 +48,7 @@ export async function startPaymentStandIn({
 		.use(
 			createApiRouter({
 				state,
-				secretKey: SECRET_KEY,
+				secretKey,
 				hostedHostname,
 				takeFault,
 				persistState,
@@ -51,7 +60,7 @@ export async function startPaymentStandIn({
 
 	return {
 		url: `http://127.0.0.1:${(server.address() as AddressInfo).port}`,
-		secretKey: SECRET_KEY,
+		secretKey,
 		/** Live: a test may read it, or change it as the provider would. */
 		state,
 		getCharges: (requestId: string) =>

@@ -57,6 +57,7 @@ export type Charge = {
 	customerId: string;
 	amount: number;
 	transferId: string | null;
+	isRefunded: boolean;
 };
 
 export type Transfer = {

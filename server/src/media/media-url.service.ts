@@ -1,8 +1,8 @@
-import { createHmac, timingSafeEqual } from "node:crypto";
 import { Injectable } from "@nestjs/common";
 import { Clock } from "../clock/clock";
 import { HOUR_MS } from "../clock/durations";
 import { Settings } from "../settings/settings";
+import { createSignature, verifySignature } from "../signature/signature";
 
 const AUDIO_WINDOW_MS = 6 * HOUR_MS;
 
@@ -27,23 +27,22 @@ export class MediaUrlService {
 		const window = Math.floor(this.clock.now().getTime() / AUDIO_WINDOW_MS);
 		const expires = (window + 2) * AUDIO_WINDOW_MS;
 		const fileName = `${id}.${extension}`;
-		const signature = this.signAudio(fileName, expires);
+		const signature = createSignature(
+			this.settings.signingSecret,
+			getSignedMessage(fileName, expires),
+		);
 		return `${this.settings.publicUrl}/media/audio/${fileName}?expires=${expires}&signature=${signature}`;
 	}
 
 	verifyAudioUrl(fileName: string, expires: number, signature: string) {
-		const expected = Buffer.from(this.signAudio(fileName, expires));
-		const actual = Buffer.from(signature);
+		const message = getSignedMessage(fileName, expires);
 		return (
 			expires > this.clock.now().getTime() &&
-			actual.length === expected.length &&
-			timingSafeEqual(actual, expected)
+			verifySignature(this.settings.signingSecret, message, signature)
 		);
 	}
+}
 
-	private signAudio(fileName: string, expires: number): string {
-		return createHmac("sha256", this.settings.signingSecret)
-			.update(`audio:${fileName}:${expires}`)
-			.digest("base64url");
-	}
+function getSignedMessage(fileName: string, expires: number): string {
+	return `audio:${fileName}:${expires}`;
 }

@@ -45,7 +45,7 @@ export type StripeCheckoutSession = {
 export type StripePaymentIntent = {
 	id: string;
 	status: string;
-	latest_charge: { transfer?: string | null } | null;
+	latest_charge: { transfer?: string | null; refunded: boolean } | null;
 	next_action: { redirect_to_url?: { url: string | null } } | null;
 };
 
@@ -99,12 +99,13 @@ export function toCardSetup(session: StripeCheckoutSession): CardSetup {
 export function toPaymentIntent(intent: StripePaymentIntent): PaymentIntent {
 	const { id, status } = intent;
 	switch (status) {
-		case "succeeded":
-			return {
-				id,
-				state: "charged",
-				transferId: intent.latest_charge?.transfer ?? null,
-			};
+		case "succeeded": {
+			const transferId = intent.latest_charge?.transfer ?? null;
+			// After a full refund of a charge without a transfer, no money has moved.
+			return !transferId && intent.latest_charge?.refunded
+				? { id, state: "canceled" }
+				: { id, state: "charged", transferId };
+		}
 		case "requires_action":
 			return {
 				id,
