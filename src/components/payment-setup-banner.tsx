@@ -1,0 +1,23 @@
+import { router } from "expo-router";
+import { useTranslation } from "react-i18next";
+import { usePaymentStatus } from "~/hooks/payment-status";
+import { BankIcon, CardIcon } from "~/primitives/icons";
+import { useSession } from "~/state/session";
+import { Notice } from "./notice";
+
+/** Renders nothing once the payment account is active. */
+export function PaymentSetupBanner() {
+	const { t } = useTranslation();
+	const role = useSession()?.role;
+	const status = usePaymentStatus();
+	if (!role || !status || status === "active") return null;
+	return (
+		<Notice
+			tone={status === "restricted" ? "error" : "warning"}
+			icon={role === "owner" ? CardIcon : BankIcon}
+			title={t(`paymentSetup.${role}.${status}.bannerTitle`)}
+			message={t(`paymentSetup.${role}.${status}.bannerMessage`)}
+			onPress={() => router.push("/payment-setup")}
+		/>
+	);
+}

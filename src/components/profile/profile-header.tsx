@@ -1,0 +1,43 @@
+import { View } from "react-native";
+import { StyleSheet } from "react-native-unistyles";
+import type { Profile } from "~/api/profile";
+import { Avatar } from "~/components/image/avatar";
+import { TextOrSkeleton } from "~/primitives/skeleton";
+import { Text } from "~/primitives/text";
+
+type Props = {
+	/** Undefined renders a skeleton. */
+	user: Pick<Profile, "id" | "fullName" | "photoUrl" | "bio"> | undefined;
+	subtitle: string | undefined;
+};
+
+export function ProfileHeader({ user, subtitle }: Props) {
+	return (
+		<View style={styles.header}>
+			<View style={styles.identity}>
+				<Avatar user={user} size={80} />
+				<View style={styles.texts}>
+					<TextOrSkeleton variant="heading">{user?.fullName}</TextOrSkeleton>
+					<TextOrSkeleton
+						variant="secondary"
+						color="secondary"
+						skeletonWidth="40%"
+					>
+						{subtitle}
+					</TextOrSkeleton>
+				</View>
+			</View>
+			{user?.bio && <Text>{user.bio}</Text>}
+		</View>
+	);
+}
+
+const styles = StyleSheet.create((theme) => ({
+	header: { gap: 12 },
+	identity: {
+		flexDirection: "row",
+		alignItems: "center",
+		gap: theme.spacing.md,
+	},
+	texts: { flex: 1, gap: 2 },
+}));

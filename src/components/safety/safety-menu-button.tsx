@@ -1,0 +1,29 @@
+import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native-unistyles";
+import { useMenu } from "~/components/sheet/use-menu";
+import { IconButton } from "~/primitives/icon-button";
+import { MoreIcon } from "~/primitives/icons";
+import type { BlockTarget } from "./use-blocking";
+import {
+	type SafetyMenuOptions,
+	useSafetyMenuItems,
+} from "./use-safety-menu-items";
+
+/** The header's menu on a screen about another user. */
+export function SafetyMenuButton(
+	props: SafetyMenuOptions & { user: BlockTarget },
+) {
+	const { t } = useTranslation();
+	const openMenu = useMenu();
+	const items = useSafetyMenuItems(props);
+	return (
+		<IconButton
+			icon={MoreIcon}
+			label={t("common.more")}
+			onPress={() => void openMenu(props.user.fullName, items)}
+			style={styles.button}
+		/>
+	);
+}
+
+const styles = StyleSheet.create({ button: { marginRight: -10 } });

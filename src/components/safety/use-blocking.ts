@@ -1,0 +1,43 @@
+import { useMutation, useQueryClient } from "@tanstack/react-query";
+import { useTranslation } from "react-i18next";
+import { setUserBlocked, type UserSummary } from "~/api/safety";
+import { useConfirmation } from "~/components/sheet/use-confirmation";
+import { useRole } from "~/hooks/role";
+import { showErrorToast, showSuccessToast } from "~/primitives/toast";
+import { getErrorMessage } from "~/utils/error-message";
+
+export type BlockTarget = Pick<UserSummary, "id" | "fullName">;
+
+type BlockChange = { user: BlockTarget; isBlocked: boolean };
+
+export function useBlocking() {
+	const { t } = useTranslation();
+	const role = useRole();
+	const queryClient = useQueryClient();
+	const requestConfirmation = useConfirmation();
+	const { mutate, isPending, variables } = useMutation({
+		mutationFn: ({ user, isBlocked }: BlockChange) =>
+			setUserBlocked(queryClient, user.id, isBlocked),
+		onSuccess: (_result, { user, isBlocked }) => {
+			const key = isBlocked ? "safety.block.done" : "safety.unblock.done";
+			showSuccessToast(t(key, { name: user.fullName }));
+		},
+		onError: (error) => showErrorToast(getErrorMessage(error)),
+	});
+
+	async function blockUser(user: BlockTarget) {
+		const isConfirmed = await requestConfirmation({
+			title: t("safety.block.title", { name: user.fullName }),
+			message: t(`safety.block.message.${role}`),
+			confirmLabel: t("safety.block.action"),
+			isDestructive: true,
+		});
+		if (isConfirmed) mutate({ user, isBlocked: true });
+	}
+
+	return {
+		blockUser,
+		unblockUser: (user: BlockTarget) => mutate({ user, isBlocked: false }),
+		pendingUserId: isPending ? variables.user.id : undefined,
+	};
+}
