@@ -1,1 +1,1 @@
-export { NotFoundPage as default } from "~/pages/not-found";
+export { MyProfilePage as default } from "~/pages/my-profile";

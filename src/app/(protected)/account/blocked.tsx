@@ -1,0 +1,1 @@
+export { BlockedUsersPage as default } from "~/pages/blocked-users";
