@@ -1,4 +1,5 @@
 import { type DynamicModule, Module } from "@nestjs/common";
+import { AccountDeletionModule } from "./account-deletion/account-deletion.module";
 import { AuthModule } from "./auth/auth.module";
 import { SessionModule } from "./auth/session.module";
 import { BlockModule } from "./block/block.module";
@@ -38,6 +39,7 @@ export type AppDependencies = { settings: Settings; clock?: Clock };
 		UserModule,
 		BlockModule,
 		ReportModule,
+		AccountDeletionModule,
 		MediaModule,
 		PaymentAccountModule,
 		SongModule,

@@ -9,6 +9,8 @@ const PUBLIC_ROUTES = [
 	"GET /legal/:document",
 	"GET /terms",
 	"GET /privacy",
+	"GET /delete-account",
+	"POST /delete-account",
 	"POST /auth/signup",
 	"POST /auth/signin",
 	"POST /auth/refresh",

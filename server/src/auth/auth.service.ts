@@ -6,7 +6,7 @@ import { Database } from "../database/database";
 import { getViolatedConstraint } from "../database/database-errors";
 import { FieldErrorsException } from "../exceptions/api-exception";
 import { UserService } from "../user/user.service";
-import { USER_EMAIL_INDEX, users } from "../user/user.table";
+import { USER_EMAIL_INDEX, type User, users } from "../user/user.table";
 import {
 	InvalidCredentialsException,
 	SuspendedException,
@@ -54,7 +54,12 @@ export class AuthService {
 		}
 	}
 
-	async signIn({ email, password }: SignInDto): Promise<SessionResponse> {
+	async signIn(dto: SignInDto): Promise<SessionResponse> {
+		const user = await this.verifyCredentials(dto);
+		return this.startSession(user.id, user.passwordHash);
+	}
+
+	async verifyCredentials({ email, password }: SignInDto): Promise<User> {
 		const user = await this.userService.findUserByEmail(email);
 		const passwordHash = user?.passwordHash ?? (await this.placeholderHash);
 		if (!(await verifyPassword(passwordHash, password)) || !user) {
@@ -63,7 +68,7 @@ export class AuthService {
 		if (user.status === "suspended") {
 			throw new SuspendedException(user.id);
 		}
-		return this.startSession(user.id, passwordHash);
+		return user;
 	}
 
 	private async startSession(userId: string, verifiedHash: string) {

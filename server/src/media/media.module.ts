@@ -3,6 +3,7 @@ import { MulterModule } from "@nestjs/platform-express";
 import { Settings } from "../settings/settings";
 import { MediaController } from "./media.controller";
 import { MediaService } from "./media.service";
+import { MediaCleanupService } from "./media-cleanup.service";
 import { MAXIMUM_AUDIO_BYTES } from "./media-limits";
 import { getIncomingDirectory, MediaStorage } from "./media-storage";
 import { MediaUrlService } from "./media-url.service";
@@ -20,7 +21,13 @@ import { UploadService } from "./upload.service";
 		}),
 	],
 	controllers: [MediaController, UploadController],
-	providers: [MediaService, MediaStorage, MediaUrlService, UploadService],
+	providers: [
+		MediaService,
+		MediaCleanupService,
+		MediaStorage,
+		MediaUrlService,
+		UploadService,
+	],
 	exports: [MediaService, MediaStorage, MediaUrlService, UploadService],
 })
 export class MediaModule {}

@@ -103,6 +103,7 @@ it.each([
 	["/auth/reset", 15],
 	["/auth/password", 15],
 	["/users/me/photo", 200],
+	["/requests", 100],
 	["/reports", 20],
 ])("limits POST %s to %i calls", async (path, limit) => {
 	const user = await createUser(app);

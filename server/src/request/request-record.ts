@@ -22,7 +22,7 @@ const RECORD_FIELDS = {
 		currency: songs.currency,
 		deletedAt: songs.deletedAt,
 	},
-	isSongOffered: sql<boolean>`${isSongOffered()}`,
+	isSongOffered: sql<boolean>`${isSongOffered(requests.influencerId)}`,
 	...OWNER_FIELDS,
 	overduePaymentCount: ownerTotals.overduePaymentCount,
 	influencer: {

@@ -4,6 +4,7 @@ import {
 	CurrentUser,
 	Roles,
 } from "../auth/auth.decorators";
+import { RateLimit } from "../rate-limit/rate-limit.guard";
 import { IdParam } from "../validation/id-param.decorator";
 import { ListRequestsQuery } from "./models/list-requests.dto";
 import { CreateRequestDto } from "./models/request.dto";
@@ -37,6 +38,7 @@ export class RequestController {
 
 	@Post()
 	@Roles("influencer")
+	@RateLimit("offer")
 	async createOffer(
 		@CurrentUser() user: AuthenticatedUser,
 		@Body() dto: CreateRequestDto,

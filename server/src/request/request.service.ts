@@ -40,7 +40,7 @@ export class RequestService {
 				.from(songs)
 				.innerJoin(owners, eq(owners.id, songs.ownerId))
 				.innerJoin(influencers, eq(influencers.id, influencerId))
-				.where(and(eq(songs.id, dto.songId), isSongOffered()))
+				.where(and(eq(songs.id, dto.songId), isSongOffered(influencerId)))
 				.for("no key update", { of: songs });
 			if (!song) throw new RecordNotFoundException("song", dto.songId);
 			if (song.payoutStatus !== "active") {

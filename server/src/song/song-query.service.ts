@@ -53,7 +53,7 @@ function prepareQueries(database: Database) {
 		selectSongs(database)
 			.where(and(eq(songs.id, sql.placeholder("songId")), condition))
 			.prepare(name);
-	const isBrowsable = and(IS_LISTED, isSongOffered());
+	const isBrowsable = and(IS_LISTED, isSongOffered(VIEWER_ID));
 	return {
 		ownPage: preparePage("own_songs", IS_OWN),
 		browsePage: preparePage("browse_songs", isBrowsable),
@@ -137,7 +137,7 @@ export class SongQueryService {
 					sql`(${candidates}) candidate`,
 					sql`candidate.id = ${songs.id}`,
 				)
-				.where(isSongOffered())
+				.where(isSongOffered(VIEWER_ID))
 				.orderBy(sql`candidate.created_at desc, candidate.id desc`)
 				.limit(ROW_LIMIT)
 				.execute(parameters);

@@ -1,0 +1,145 @@
+import {
+	and,
+	eq,
+	inArray,
+	isNotNull,
+	or,
+	type SQL,
+	type SQLWrapper,
+	sql,
+} from "drizzle-orm";
+import { resetCodes, sessions } from "../auth/session.table";
+import { blocks } from "../block/block.table";
+import type { Transaction } from "../database/database";
+import { deleteMedia } from "../media/delete-media";
+import { media } from "../media/media.table";
+import { notifications } from "../notification/notification.table";
+import { paymentAccounts } from "../payment/account/payment-account.table";
+import { proofPosts, proofs } from "../proof/proof.table";
+import { issueReports } from "../report/report.table";
+import { requestEvents, requests } from "../request/request.table";
+import { songs } from "../song/song.table";
+import { socialAccounts, type User, users } from "../user/user.table";
+
+const DELETED_USER_NAME = "Deleted user";
+
+export function isRequestOf(userId: string): SQL {
+	return sql`${userId} in (${requests.ownerId}, ${requests.influencerId})`;
+}
+
+/** A table that holds a user's text or personal data needs a line here. */
+export async function eraseUserData(
+	transaction: Transaction,
+	user: User,
+	now: Date,
+) {
+	await eraseSongs(transaction, user);
+	await eraseRequests(transaction, user);
+	await eraseReports(transaction, user);
+	for (const table of [
+		sessions,
+		resetCodes,
+		socialAccounts,
+		paymentAccounts,
+		notifications,
+	]) {
+		await transaction.delete(table).where(eq(table.userId, user.id));
+	}
+	await transaction
+		.delete(blocks)
+		.where(or(eq(blocks.blockerId, user.id), eq(blocks.blockedId, user.id)));
+	await transaction
+		.update(users)
+		.set({
+			fullName: DELETED_USER_NAME,
+			email: "",
+			mobile: "",
+			passwordHash: "",
+			bio: null,
+			photoId: null,
+			paymentAccountId: null,
+			paymentStatus: "none",
+			deletedAt: now,
+		})
+		.where(eq(users.id, user.id));
+	await deleteMedia(transaction, eq(media.userId, user.id));
+}
+
+async function eraseSongs(transaction: Transaction, user: User) {
+	await transaction
+		.update(songs)
+		.set({
+			// The title stays for the other party's history. The artist is often the user.
+			title: redactUser(songs.title, user),
+			artist: DELETED_USER_NAME,
+			coverBlurhash: null,
+			coverColors: [],
+			contentRequirements: withoutOwnerText(songs.contentRequirements),
+		})
+		.where(eq(songs.ownerId, user.id));
+}
+
+/** Both parties' notes go, because either can name the user. */
+async function eraseRequests(transaction: Transaction, user: User) {
+	const requestIds = transaction
+		.select({ id: requests.id })
+		.from(requests)
+		.where(isRequestOf(user.id));
+	await transaction
+		.update(requests)
+		.set({
+			note: null,
+			declineReason: null,
+			contentRequirements: withoutOwnerText(requests.contentRequirements),
+		})
+		.where(isRequestOf(user.id));
+	await transaction
+		.update(requestEvents)
+		.set({ declineReason: null })
+		.where(
+			and(
+				inArray(requestEvents.requestId, requestIds),
+				isNotNull(requestEvents.declineReason),
+			),
+		);
+	const isInfluencer = user.role === "influencer";
+	await transaction
+		.update(proofs)
+		.set({ note: null, links: isInfluencer ? [] : undefined })
+		.where(inArray(proofs.requestId, requestIds));
+	if (isInfluencer) {
+		await transaction
+			.delete(proofPosts)
+			.where(inArray(proofPosts.requestId, requestIds));
+	}
+}
+
+async function eraseReports(transaction: Transaction, user: User) {
+	await transaction
+		.delete(issueReports)
+		.where(eq(issueReports.userId, user.id));
+	// Limited to texts about the user, so that a name such as "the" alters no others.
+	const relatedIds = sql`(
+		select ${user.id}::uuid
+		union all select id from ${songs} where owner_id = ${user.id}
+		union all select unnest(array[id, owner_id, influencer_id]) from ${requests} where ${isRequestOf(user.id)}
+	)`;
+	const isAboutUser = sql`(${issueReports.relatedId} in ${relatedIds} or ${issueReports.userId} in ${relatedIds})`;
+	await transaction
+		.update(issueReports)
+		.set({ description: redactUser(issueReports.description, user) })
+		.where(isAboutUser);
+}
+
+function withoutOwnerText(contentRequirements: SQLWrapper): SQL {
+	return sql`${contentRequirements} || '{"brief": null, "soundUrl": null}'`;
+}
+
+/** Replaces the user's name, email and number where they stand as whole words. */
+function redactUser(text: SQLWrapper, { email, mobile, fullName }: User): SQL {
+	const alternatives = [email, mobile, fullName].map((value) =>
+		value.replace(/[\\^$.*+?()[\]{}|]/g, "\\$&"),
+	);
+	const pattern = `(?<![a-z0-9])(${alternatives.join("|")})(?![a-z0-9])`;
+	return sql`regexp_replace(${text}, ${pattern}, ${DELETED_USER_NAME}, 'gi')`;
+}

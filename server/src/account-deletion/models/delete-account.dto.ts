@@ -1,0 +1,6 @@
+import { IsPassword } from "../../auth/models/credential.decorators";
+
+export class DeleteAccountDto {
+	@IsPassword()
+	password: string;
+}
