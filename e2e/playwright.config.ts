@@ -8,7 +8,10 @@ const chromiumPath =
 	}).trim();
 
 export default defineConfig({
-	testMatch: "**/*.e2e.ts",
+	projects: [
+		{ name: "flows", testMatch: "**/*.e2e.ts" },
+		{ name: "screenshots", testMatch: "**/*.screenshots.ts" },
+	],
 	globalSetup: "./harness/global-setup.ts",
 	outputDir: "./output/results",
 	reporter: "list",
