@@ -1,1 +1,1 @@
-export { NotFoundPage as default } from "~/pages/not-found";
+export { DashboardPage as default } from "~/pages/dashboard";

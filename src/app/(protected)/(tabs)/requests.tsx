@@ -1,1 +1,1 @@
-export { NotFoundPage as default } from "~/pages/not-found";
+export { MyRequestsPage as default } from "~/pages/my-requests";

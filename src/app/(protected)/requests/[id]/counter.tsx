@@ -1,0 +1,1 @@
+export { CounterOfferPage as default } from "~/pages/counter-offer";

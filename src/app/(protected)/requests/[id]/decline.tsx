@@ -1,0 +1,1 @@
+export { DeclineProofPage as default } from "~/pages/decline-proof";

@@ -1,0 +1,1 @@
+export { SubmitProofPage as default } from "~/pages/submit-proof";

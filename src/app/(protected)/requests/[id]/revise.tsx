@@ -1,0 +1,1 @@
+export { ReviseOfferPage as default } from "~/pages/revise-offer";

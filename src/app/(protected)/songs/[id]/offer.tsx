@@ -1,0 +1,1 @@
+export { MakeOfferPage as default } from "~/pages/make-offer";

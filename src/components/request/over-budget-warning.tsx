@@ -1,0 +1,40 @@
+import { useEffect } from "react";
+import { useTranslation } from "react-i18next";
+import { AccessibilityInfo } from "react-native";
+import { Notice } from "~/components/notice";
+import { WarningIcon } from "~/primitives/icons";
+import { formatMoney } from "~/utils/format-number";
+
+type Props = {
+	/** Undefined while the typed amount is invalid. */
+	amountCents: number | undefined;
+	remainingCents: number;
+	currency: string;
+};
+
+/** Warns, while it is typed, about an amount that can be sent but not accepted. */
+export function OverBudgetWarning({
+	amountCents = 0,
+	remainingCents,
+	currency,
+}: Props) {
+	const { t } = useTranslation();
+	const isVisible = amountCents > remainingCents;
+	const title = t("errors.budget_exceeded");
+
+	useEffect(() => {
+		if (isVisible) AccessibilityInfo.announceForAccessibility(title);
+	}, [isVisible, title]);
+
+	if (!isVisible) return null;
+	return (
+		<Notice
+			tone="warning"
+			icon={WarningIcon}
+			title={title}
+			message={t("requests.offer.overBudget", {
+				amount: formatMoney(remainingCents, currency),
+			})}
+		/>
+	);
+}

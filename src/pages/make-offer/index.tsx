@@ -1,0 +1,15 @@
+import { useLocalSearchParams } from "expo-router";
+import { useTranslation } from "react-i18next";
+import { useSongQuery } from "~/api/song";
+import { FormPlaceholder } from "~/components/request/form-placeholder";
+import { OfferForm } from "./offer-form";
+
+export function MakeOfferPage() {
+	const { t } = useTranslation();
+	const { id } = useLocalSearchParams<{ id: string }>();
+	const query = useSongQuery(id);
+	if (!query.data) {
+		return <FormPlaceholder title={t("requests.offer.title")} query={query} />;
+	}
+	return <OfferForm song={query.data} />;
+}

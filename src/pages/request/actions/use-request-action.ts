@@ -1,0 +1,111 @@
+import {
+	useIsMutating,
+	useMutation,
+	useQueryClient,
+} from "@tanstack/react-query";
+import { addDays } from "date-fns/addDays";
+import { router } from "expo-router";
+import { useTranslation } from "react-i18next";
+import {
+	commitRequestWrite,
+	type PromotionRequest,
+	type RequestAction,
+	type RequestDetail,
+} from "~/api/request";
+import { extendDelivery } from "~/api/request-actions";
+import { useConfirmation } from "~/components/sheet/use-confirmation";
+import { useMenu } from "~/components/sheet/use-menu";
+import { CalendarIcon } from "~/primitives/icons";
+import { showErrorToast, showSuccessToast } from "~/primitives/toast";
+import { getErrorMessage } from "~/utils/error-message";
+import { formatDayCount } from "~/utils/format-deadline";
+import { formatWeekdayDate } from "~/utils/format-time";
+import {
+	CONFIRMED_WRITES,
+	type ConfirmedAction,
+	getConfirmation,
+} from "./confirmations";
+
+const EXTENSION_DAY_COUNTS = [2, 7, 14];
+
+const FORM_ROUTES = {
+	submit_proof: "proof",
+	decline: "decline",
+	counter: "counter",
+	revise: "revise",
+	dispute: "dispute",
+};
+
+/** Starts `action`: opens its form, or asks in a sheet and sends it. */
+export function useRequestAction(
+	request: PromotionRequest,
+	action: RequestAction,
+) {
+	const { t } = useTranslation();
+	const queryClient = useQueryClient();
+	const requestConfirmation = useConfirmation();
+	const openMenu = useMenu();
+	const mutationKey = ["requests", request.id];
+	const pendingCount = useIsMutating({ mutationKey });
+	const { mutate, isPending } = useMutation({
+		mutationKey,
+		mutationFn: (task: () => Promise<void>) => task(),
+		onError: (error) => showErrorToast(getErrorMessage(error)),
+	});
+
+	function send(write: () => Promise<RequestDetail>, successMessage: string) {
+		mutate(async () => {
+			await commitRequestWrite(queryClient, write());
+			showSuccessToast(successMessage);
+		});
+	}
+
+	// `request` is the one that was on screen at the tap, so the server gets the amount that was seen.
+	async function confirmAndSend(confirmedAction: ConfirmedAction) {
+		if (await requestConfirmation(getConfirmation(request, confirmedAction))) {
+			send(
+				() => CONFIRMED_WRITES[confirmedAction](request),
+				t(`requests.confirm.${confirmedAction}.done`),
+			);
+		}
+	}
+
+	function chooseExtension() {
+		const items = EXTENSION_DAY_COUNTS.map((dayCount) => {
+			const dueAt = addDays(new Date(), dayCount).toISOString();
+			return {
+				icon: CalendarIcon,
+				label: formatDayCount(dayCount),
+				description: t("requests.confirm.extend.option", {
+					date: formatWeekdayDate(dueAt),
+				}),
+				onPress: () =>
+					send(
+						() => extendDelivery(request, dueAt),
+						t("requests.confirm.extend.done"),
+					),
+			};
+		});
+		const name = request.influencer.fullName;
+		return openMenu(t("requests.confirm.extend.title", { name }), items);
+	}
+
+	function start() {
+		switch (action) {
+			case "submit_proof":
+			case "decline":
+			case "counter":
+			case "revise":
+			case "dispute":
+				return router.push(`/requests/${request.id}/${FORM_ROUTES[action]}`);
+			case "extend":
+				return chooseExtension();
+			case "retry_payment":
+				return undefined;
+			default:
+				return confirmAndSend(action);
+		}
+	}
+
+	return { start, isPending, isOtherPending: pendingCount > 0 && !isPending };
+}

@@ -1,0 +1,7 @@
+import type { PromotionRequest, RequestDetail } from "~/api/request";
+
+export type BodyProps = {
+	request: PromotionRequest;
+	/** Undefined while the screen shows the copy from a cached list. */
+	detail: RequestDetail | undefined;
+};

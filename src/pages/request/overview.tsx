@@ -1,0 +1,70 @@
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { StyleSheet } from "react-native-unistyles";
+import { ContentRequirementsCard } from "~/components/content-requirements-card";
+import { CostCard } from "~/components/request/cost-card";
+import { useViewerParty } from "~/components/request/request-parties";
+import { SectionTitle } from "~/components/section-title";
+import { Card } from "~/primitives/card";
+import { ExtraActions } from "./actions/extra-actions";
+import type { BodyProps } from "./body-props";
+import { RequestNotices } from "./notices/request-notices";
+import { OverviewHeader } from "./overview-header";
+import { PartyHeader } from "./party-header";
+import { ProofLinks } from "./proof-links";
+import { Timeline, TimelineSkeleton } from "./timeline/timeline";
+
+export function Overview({ request, detail }: BodyProps) {
+	const { t } = useTranslation();
+	const isOwner = useViewerParty() === "owner";
+	return (
+		<>
+			<OverviewHeader request={request} />
+			<RequestNotices request={request} />
+			<ExtraActions request={request} />
+			<Timeline request={request} detail={detail} />
+			{request.proofLinks.length > 0 && (
+				<>
+					<SectionTitle title={t("requests.links.title")} />
+					<ProofLinks request={request} detail={detail} />
+				</>
+			)}
+			{isOwner && (request.isOpen || request.status === "paid") && (
+				<CostCard
+					request={request}
+					totalLabel={t(
+						request.isOpen ? "requests.fees.total" : "requests.fees.totalPaid",
+					)}
+				/>
+			)}
+			{request.isOpen && (
+				<ContentRequirementsCard
+					requirements={request.contentRequirements}
+					ownerName={isOwner ? undefined : request.owner.fullName}
+				/>
+			)}
+			<Card>
+				<PartyHeader request={request} />
+			</Card>
+		</>
+	);
+}
+
+export function OverviewSkeleton() {
+	const { t } = useTranslation();
+	return (
+		<View
+			accessible
+			role="progressbar"
+			aria-label={t("common.loading")}
+			style={styles.skeleton}
+		>
+			<OverviewHeader request={undefined} />
+			<TimelineSkeleton />
+		</View>
+	);
+}
+
+const styles = StyleSheet.create((theme) => ({
+	skeleton: { gap: theme.spacing.md },
+}));
