@@ -1,1 +1,1 @@
-export { NotFoundPage as default } from "~/pages/not-found";
+export { MySongsPage as default } from "~/pages/my-songs";

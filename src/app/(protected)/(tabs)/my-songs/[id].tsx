@@ -1,0 +1,1 @@
+export { SongDetailPage as default } from "~/pages/song-detail";

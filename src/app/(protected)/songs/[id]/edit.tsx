@@ -1,0 +1,1 @@
+export { EditSongPage as default } from "~/pages/edit-song";

@@ -1,0 +1,1 @@
+export { UploadSongPage as default } from "~/pages/upload-song";

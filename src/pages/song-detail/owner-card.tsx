@@ -1,0 +1,71 @@
+import { router } from "expo-router";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { StyleSheet } from "react-native-unistyles";
+import type { Song } from "~/api/song";
+import { Avatar } from "~/components/image/avatar";
+import { ListRow } from "~/components/item/list-row";
+import { formatUserStatistics } from "~/components/user-statistics";
+import { Badge } from "~/primitives/badge";
+import { Card } from "~/primitives/card";
+import { Divider } from "~/primitives/divider";
+import { Icon } from "~/primitives/icon";
+import { ForwardIcon } from "~/primitives/icons";
+import { Text } from "~/primitives/text";
+import { RemainingBudget } from "./remaining-budget";
+
+type Props = {
+	/** Undefined renders a skeleton. */
+	song: Song | undefined;
+};
+
+/** What an influencer weighs before offering: the budget, and whether its owner pays. */
+export function OwnerCard({ song }: Props) {
+	const { t } = useTranslation();
+	const owner = song?.owner;
+	return (
+		<Card style={styles.card}>
+			<View style={styles.budget}>
+				<RemainingBudget song={song} />
+				{owner && (
+					<Badge
+						tone={owner.paymentReady ? "success" : "warning"}
+						label={t(
+							owner.paymentReady
+								? "songs.detail.paymentReady"
+								: "songs.detail.paymentNotReady",
+						)}
+					/>
+				)}
+			</View>
+			{owner && !owner.paymentReady && (
+				<Text variant="secondary" color="secondary" style={styles.warning}>
+					{t("songs.detail.paymentNotReadyMessage")}
+				</Text>
+			)}
+			<Divider />
+			<ListRow
+				leading={<Avatar user={owner} size={44} />}
+				title={owner?.fullName}
+				subtitle={owner && formatUserStatistics(owner.userStatistics)}
+				trailing={
+					owner && <Icon source={ForwardIcon} size={16} color="secondary" />
+				}
+				onPress={() => router.push(`/users/${owner?.id}`)}
+			/>
+		</Card>
+	);
+}
+
+const styles = StyleSheet.create((theme) => ({
+	card: { gap: 0, paddingBottom: theme.spacing.xs },
+	budget: {
+		flexDirection: "row",
+		flexWrap: "wrap",
+		alignItems: "center",
+		justifyContent: "space-between",
+		gap: theme.spacing.sm,
+		marginBottom: 12,
+	},
+	warning: { marginBottom: 12 },
+}));
