@@ -35,6 +35,17 @@ function openHostedPage(url: string) {
 	});
 }
 
+async function saveFile(url: string, baseName: string) {
+	const response = await fetch(url);
+	if (!response.ok) {
+		throw new Error(`The download failed: status=${response.status}`);
+	}
+	const link = document.createElement("a");
+	link.href = URL.createObjectURL(await response.blob());
+	link.download = baseName;
+	link.click();
+}
+
 const consoleNotifications: SystemNotifications = {
 	getPermission: async () => "granted",
 	requestPermission: async () => "granted",
@@ -66,6 +77,7 @@ export function createBrowserDevice(): Device {
 			form.append(fieldName, await response.blob(), file.name);
 		},
 		openHostedPage,
+		saveFile,
 		openSettings: async () =>
 			window.alert("On a phone, this opens Cuebird's system settings."),
 	};

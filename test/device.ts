@@ -92,6 +92,7 @@ export function createTestDevice(apiUrl: string, network: TestNetwork) {
 		}),
 		appendFile,
 		openHostedPage: jest.fn(async (_url: string) => {}),
+		saveFile: jest.fn(async (_url: string, _baseName: string) => {}),
 		openSettings: jest.fn(async () => {}),
 		openSocket: (url, listeners) => network.openSocket(url, listeners),
 	} satisfies Device;

@@ -63,6 +63,8 @@ export interface Device {
 	appendFile(form: FormData, fieldName: string, file: LocalFile): Promise<void>;
 	/** Resolves when the user is back in the app, whatever they did on the page. */
 	openHostedPage(url: string): Promise<void>;
+	/** Downloads `url` for the user to keep, as `baseName` with the URL's extension. */
+	saveFile(url: string, baseName: string): Promise<void>;
 	openSettings(): Promise<void>;
 	openSocket(url: string, listeners: SocketListeners): Socket;
 }

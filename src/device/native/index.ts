@@ -6,6 +6,7 @@ import { appendFile } from "./file-part";
 import { openHostedPage } from "./hosted-page";
 import { pickSquareImage } from "./image-picker";
 import { notifications } from "./notifications";
+import { saveFile } from "./save-file";
 import { openSocket } from "./socket";
 import { tokenStorage } from "./token-storage";
 
@@ -17,6 +18,7 @@ export const nativeDevice: Device = {
 	pickSquareImage,
 	appendFile,
 	openHostedPage,
+	saveFile,
 	openSettings: () => Linking.openSettings(),
 	openSocket,
 };

@@ -8,6 +8,7 @@ import { SectionTitle } from "~/components/section-title";
 import { Card } from "~/primitives/card";
 import { ExtraActions } from "./actions/extra-actions";
 import type { BodyProps } from "./body-props";
+import { DealResources } from "./deal-resources";
 import { RequestNotices } from "./notices/request-notices";
 import { OverviewHeader } from "./overview-header";
 import { PartyHeader } from "./party-header";
@@ -43,6 +44,7 @@ export function Overview({ request, detail }: BodyProps) {
 					ownerName={isOwner ? undefined : request.owner.fullName}
 				/>
 			)}
+			{detail && <DealResources request={detail} />}
 			<Card>
 				<PartyHeader request={request} />
 			</Card>

@@ -1,0 +1,71 @@
+import { useMutation } from "@tanstack/react-query";
+import { setStringAsync } from "expo-clipboard";
+import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native-unistyles";
+import type { RequestDetail } from "~/api/request";
+import { MenuRow, type MenuRowProps } from "~/components/item/menu-row";
+import { useViewerParty } from "~/components/request/request-parties";
+import { useDevice } from "~/device/context";
+import { useIsOffline } from "~/hooks/offline";
+import { Card } from "~/primitives/card";
+import { CopyIcon, DownloadIcon } from "~/primitives/icons";
+import { showErrorToast, showSuccessToast } from "~/primitives/toast";
+
+/** The audio, the caption and the license that acceptance unlocks. */
+export function DealResources({ request }: { request: RequestDetail }) {
+	const rows = usePostRows(request);
+	if (rows.length === 0) return null;
+	return (
+		<Card style={styles.card}>
+			{rows.map((row) => (
+				<MenuRow key={row.label} {...row} />
+			))}
+		</Card>
+	);
+}
+
+function usePostRows({ song, audioUrl }: RequestDetail): MenuRowProps[] {
+	const { t } = useTranslation();
+	const device = useDevice();
+	const viewer = useViewerParty();
+	const isOffline = useIsOffline();
+	const download = useMutation({
+		mutationFn: (url: string) =>
+			device.saveFile(url, `${song.artist} - ${song.title}`),
+		onError: () => showErrorToast(t("requests.resources.downloadFailed")),
+	});
+	const caption = t("requests.resources.caption", {
+		title: song.title,
+		artist: song.artist,
+	});
+
+	async function copyCaption() {
+		await setStringAsync(caption);
+		showSuccessToast(t("requests.resources.captionCopied"));
+	}
+
+	if (viewer === "owner" || !audioUrl) return [];
+	return [
+		{
+			icon: DownloadIcon,
+			label: t("requests.resources.download"),
+			description: t(
+				download.isPending
+					? "requests.resources.downloading"
+					: "requests.resources.downloadHint",
+			),
+			isDisabled: isOffline || download.isPending,
+			onPress: () => download.mutate(audioUrl),
+		},
+		{
+			icon: CopyIcon,
+			label: t("requests.resources.copyCaption"),
+			description: caption,
+			onPress: () => void copyCaption(),
+		},
+	];
+}
+
+const styles = StyleSheet.create((theme) => ({
+	card: { gap: 0, paddingVertical: theme.spacing.sm },
+}));
