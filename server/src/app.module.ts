@@ -1,5 +1,6 @@
 import { type DynamicModule, Module } from "@nestjs/common";
 import { AccountDeletionModule } from "./account-deletion/account-deletion.module";
+import { AdminModule } from "./admin/admin.module";
 import { AuthModule } from "./auth/auth.module";
 import { SessionModule } from "./auth/session.module";
 import { BlockModule } from "./block/block.module";
@@ -10,9 +11,10 @@ import { FeeModule } from "./fee/fee.module";
 import { HealthModule } from "./health/health.module";
 import { JobModule } from "./job/job.module";
 import { LegalModule } from "./legal/legal.module";
+import { LicenseModule } from "./license/license.module";
 import { LoggingModule } from "./logging/logging.module";
 import { MediaModule } from "./media/media.module";
-import { PaymentAccountModule } from "./payment/account/payment-account.module";
+import { PaymentModule } from "./payment/payment.module";
 import { ProofModule } from "./proof/proof.module";
 import { RateLimitModule } from "./rate-limit/rate-limit.module";
 import { ReportModule } from "./report/report.module";
@@ -20,6 +22,7 @@ import { RequestModule } from "./request/request.module";
 import { Settings } from "./settings/settings";
 import { SettingsModule } from "./settings/settings.module";
 import { SongModule } from "./song/song.module";
+import { StatementModule } from "./statement/statement.module";
 import { UserModule } from "./user/user.module";
 
 /** What an entry point hands in. Every module can inject these. */
@@ -41,7 +44,10 @@ export type AppDependencies = { settings: Settings; clock?: Clock };
 		ReportModule,
 		AccountDeletionModule,
 		MediaModule,
-		PaymentAccountModule,
+		PaymentModule,
+		LicenseModule,
+		StatementModule,
+		AdminModule,
 		SongModule,
 		RequestModule,
 		ProofModule,

@@ -21,6 +21,9 @@ const PUBLIC_ROUTES = [
 	"GET /media/audio/:fileName",
 	"GET /payment-account/return",
 	"GET /payment-account/expired",
+	"GET /payments/:id/return",
+	"GET /licenses/:id",
+	"GET /statements/download",
 ];
 
 let app: TestApp;

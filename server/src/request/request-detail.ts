@@ -30,6 +30,7 @@ type DetailJson = {
 	proofs: (Omit<ProofResponse, "submittedAt" | "urls"> & {
 		submittedAt: string;
 	})[];
+	licenseId: string | null;
 	bio: string | null;
 	socialAccounts: SocialAccountResponse[];
 	audio: { id: string; audioId: string | null; audioExtension: string };
@@ -60,6 +61,7 @@ const DETAIL_JSON = sql<DetailJson>`json_build_object(
 		) order by proof.number), '[]')
 		from proofs proof where proof.request_id = ${requests.id}
 	),
+	'licenseId', (select id from licenses where request_id = ${requests.id}),
 	'bio', ${influencers.bio},
 	'socialAccounts', ${selectSocialAccounts(influencers.id)},
 	'audio', json_build_object(
@@ -101,6 +103,9 @@ export function toRequestDetailResponse(
 			urls: proof.links.map((link) => link.url),
 			submittedAt: new Date(proof.submittedAt),
 		})),
+		licenseUrl:
+			detail.licenseId &&
+			`${context.settings.publicUrl}/licenses/${detail.licenseId}`,
 		influencerBio: detail.bio,
 		influencerSocialAccounts: detail.socialAccounts,
 		audioUrl: hasAudio

@@ -143,6 +143,9 @@ export const requests = pgTable(
 			.where(
 				sql`deadline_at is not null and overdue_at is null and paused_at is null`,
 			),
+		index("requests_unpaid_index")
+			.on(table.id)
+			.where(sql`status in ('approved', 'payment_failed')`),
 		index("requests_paused_index")
 			.on(table.pausedAt)
 			.where(sql`paused_at is not null`),

@@ -46,6 +46,8 @@ export class PromotionRequestDetailResponse extends PromotionRequestResponse {
 	events: RequestEventResponse[];
 	/** Oldest first. */
 	proofs: ProofResponse[];
+	/** The public page of the license that acceptance issues. */
+	licenseUrl: string | null;
 	influencerBio: string | null;
 	influencerSocialAccounts: SocialAccountResponse[];
 	/** The song's audio, for download from acceptance unless the deal ends unpaid. */

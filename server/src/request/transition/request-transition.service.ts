@@ -4,6 +4,7 @@ import { Clock } from "../../clock/clock";
 import type { Transaction } from "../../database/database";
 import { RecordNotFoundException } from "../../exceptions/api-exception";
 import { enqueueJob } from "../../job/enqueue-job";
+import { issueLicense } from "../../license/issue-license";
 import { NotificationService } from "../../notification/notification.service";
 import { Settings } from "../../settings/settings";
 import { songs } from "../../song/song.table";
@@ -90,6 +91,9 @@ export class RequestTransitionService {
 		after: RequestRow,
 	): Promise<void> {
 		await updateTotals(transaction, before, after);
+		if (after.acceptedAt && !before?.acceptedAt) {
+			await issueLicense(transaction, after);
+		}
 
 		const event = {
 			type: after.lastEventType,
