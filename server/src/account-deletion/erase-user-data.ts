@@ -8,9 +8,11 @@ import {
 	type SQLWrapper,
 	sql,
 } from "drizzle-orm";
+import { auditLog } from "../admin/audit-log.table";
 import { resetCodes, sessions } from "../auth/session.table";
 import { blocks } from "../block/block.table";
 import type { Transaction } from "../database/database";
+import { licenses } from "../license/license.table";
 import { deleteMedia } from "../media/delete-media";
 import { media } from "../media/media.table";
 import { notifications } from "../notification/notification.table";
@@ -35,6 +37,8 @@ export async function eraseUserData(
 ) {
 	await eraseSongs(transaction, user);
 	await eraseRequests(transaction, user);
+	await eraseLicenses(transaction, user);
+	await eraseAuditReasons(transaction, user);
 	await eraseReports(transaction, user);
 	for (const table of [
 		sessions,
@@ -114,21 +118,50 @@ async function eraseRequests(transaction: Transaction, user: User) {
 	}
 }
 
+async function eraseLicenses(transaction: Transaction, user: User) {
+	const names =
+		user.role === "owner"
+			? { ownerName: DELETED_USER_NAME, songArtist: DELETED_USER_NAME }
+			: { influencerName: DELETED_USER_NAME };
+	await transaction
+		.update(licenses)
+		.set({ ...names, songTitle: redactUser(licenses.songTitle, user) })
+		.from(requests)
+		.where(and(eq(requests.id, licenses.requestId), isRequestOf(user.id)));
+}
+
+async function eraseAuditReasons(transaction: Transaction, user: User) {
+	const relatedIds = selectRelatedIds(user);
+	const reportIds = sql`(
+		select id from ${issueReports} where user_id in ${relatedIds} or related_id in ${relatedIds}
+	)`;
+	await transaction
+		.update(auditLog)
+		.set({ reason: redactUser(auditLog.reason, user) })
+		.where(
+			sql`${auditLog.recordId} in ${relatedIds} or ${auditLog.recordId} in ${reportIds}`,
+		);
+}
+
 async function eraseReports(transaction: Transaction, user: User) {
 	await transaction
 		.delete(issueReports)
 		.where(eq(issueReports.userId, user.id));
-	// Limited to texts about the user, so that a name such as "the" alters no others.
-	const relatedIds = sql`(
-		select ${user.id}::uuid
-		union all select id from ${songs} where owner_id = ${user.id}
-		union all select unnest(array[id, owner_id, influencer_id]) from ${requests} where ${isRequestOf(user.id)}
-	)`;
+	const relatedIds = selectRelatedIds(user);
 	const isAboutUser = sql`(${issueReports.relatedId} in ${relatedIds} or ${issueReports.userId} in ${relatedIds})`;
 	await transaction
 		.update(issueReports)
 		.set({ description: redactUser(issueReports.description, user) })
 		.where(isAboutUser);
+}
+
+/** Limits redaction to texts about the user, so that a name such as "the" alters no others. */
+function selectRelatedIds(user: User): SQL {
+	return sql`(
+		select ${user.id}::uuid
+		union all select id from ${songs} where owner_id = ${user.id}
+		union all select unnest(array[id, owner_id, influencer_id]) from ${requests} where ${isRequestOf(user.id)}
+	)`;
 }
 
 function withoutOwnerText(contentRequirements: SQLWrapper): SQL {

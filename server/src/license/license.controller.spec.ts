@@ -5,7 +5,10 @@ import {
 	type TestRequest,
 } from "../../test/factories/request.factory";
 import { createSong } from "../../test/factories/song.factory";
-import { createInfluencer } from "../../test/factories/user.factory";
+import {
+	createInfluencer,
+	TEST_PASSWORD,
+} from "../../test/factories/user.factory";
 import { setupApp, type TestApp } from "../../test/setup-app";
 
 let app: TestApp;
@@ -103,6 +106,23 @@ it("keeps the names that applied at acceptance", async () => {
 
 	expect(await getLicensePage(request)).toContain("Olivia Owner");
 });
+
+it.each(["owner", "influencer"] as const)(
+	"stays valid without the name of a deleted %s",
+	async (party) => {
+		const request = await createRequest(app, { status: "paid" });
+
+		await app
+			.request(request[party])
+			.post("/users/me/deletion")
+			.send({ password: TEST_PASSWORD })
+			.expect(204);
+
+		const page = await getLicensePage(request);
+		expect(page).not.toContain(request[party].fullName);
+		expect(page).toContain("✓ Valid");
+	},
+);
 
 it("shows markup in a name or title as text", async () => {
 	const song = await createSong(app, { title: "<script>1</script>" });
