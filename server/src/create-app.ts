@@ -4,6 +4,7 @@ import helmet from "helmet";
 import { Logger } from "nestjs-pino";
 import { type AppDependencies, configureAppModule } from "./app.module";
 import { ApiExceptionFilter } from "./exceptions/api-exception.filter";
+import { FONT_DIRECTORY } from "./page/page-styles";
 import { FieldValidationPipe } from "./validation/field-validation.pipe";
 
 /** Builds the server for every entry point. The database must be migrated. */
@@ -25,6 +26,7 @@ export async function createApp(
 			crossOriginResourcePolicy: { policy: "cross-origin" },
 		}),
 	);
+	app.useStaticAssets(FONT_DIRECTORY, { prefix: "/fonts", maxAge: "30d" });
 	app.useGlobalPipes(new FieldValidationPipe());
 	app.useGlobalFilters(new ApiExceptionFilter());
 	return app;

@@ -1,6 +1,7 @@
 import { once } from "node:events";
 import { AddressInfo } from "node:net";
 import express from "express";
+import { FONT_DIRECTORY } from "../../src/page/page-styles";
 import { createApiRouter } from "./api-router";
 import { createHostedRouter } from "./hosted-router";
 import type { FaultKind } from "./operation";
@@ -45,6 +46,7 @@ export async function startPaymentStandIn({
 	}
 
 	const server = express()
+		.use("/fonts", express.static(FONT_DIRECTORY))
 		.use(
 			createApiRouter({
 				state,

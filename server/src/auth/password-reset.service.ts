@@ -1,4 +1,4 @@
-import { createHmac, randomInt } from "node:crypto";
+import { randomInt } from "node:crypto";
 import { Injectable } from "@nestjs/common";
 import { and, eq, gt, isNull, lt, sql } from "drizzle-orm";
 import { Clock } from "../clock/clock";
@@ -9,6 +9,7 @@ import { enqueueJob } from "../job/enqueue-job";
 import { JobTask } from "../job/job-task.decorator";
 import { MailService } from "../mail/mail.service";
 import { Settings } from "../settings/settings";
+import { createSignature } from "../signature/signature";
 import { UserService } from "../user/user.service";
 import { users } from "../user/user.table";
 import { RESET_CODE_LENGTH, ResetPasswordDto } from "./models/password.dto";
@@ -126,8 +127,9 @@ export class PasswordResetService {
 
 	// Keyed, because a plain hash of six digits is reversed by trying them all.
 	private hashCode(userId: string, code: string): string {
-		return createHmac("sha256", this.settings.signingSecret)
-			.update(`reset:${userId}:${code}`)
-			.digest("base64url");
+		return createSignature(
+			this.settings.signingSecret,
+			`reset:${userId}:${code}`,
+		);
 	}
 }

@@ -39,3 +39,9 @@ it.each(["within 96 hours", "12.5% of the amount, and at least $0.50"])(
 it("answers an unknown document with 404", async () => {
 	expect((await app.request().get("/legal/constructor")).status).toBe(404);
 });
+
+it("serves the pages' font from its own origin", async () => {
+	expect((await app.request().get("/fonts/index.css")).text).toContain(
+		"Rubik Variable",
+	);
+});

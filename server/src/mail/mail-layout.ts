@@ -1,3 +1,4 @@
+import path from "node:path";
 import { html } from "../page/html";
 
 /** Every field is plain text. The subject is also the heading. */
@@ -11,6 +12,12 @@ export type MailContent = {
 };
 
 type Sender = { operatorName: string; operatorEmail: string };
+
+/** Attached rather than linked, so that opening a mail makes no request. */
+export const MARK_ATTACHMENT = {
+	cid: "mark@cuebird",
+	path: path.join(__dirname, "mark.png"),
+};
 
 export function renderMailText(content: MailContent, sender: Sender): string {
 	const { paragraphs, code, action, footnote } = content;
@@ -32,7 +39,7 @@ export function renderMailHtml(content: MailContent, sender: Sender): string {
 </head>
 <body style="margin:0;padding:32px 16px;background:#f3f1ee">
 	<table role="presentation" align="center" cellpadding="0" cellspacing="0" style="width:100%;max-width:480px;table-layout:fixed;color:#1e1b1a;font:16px/24px Rubik,-apple-system,'Segoe UI',Roboto,Helvetica,Arial,sans-serif;overflow-wrap:break-word">
-		<tr><td style="padding:20px 24px;border-radius:16px 16px 0 0;background:#1e1b1a;color:#faf8f6;font-size:21px;font-weight:600">Cuebird</td></tr>
+		<tr><td style="padding:20px 24px;border-radius:16px 16px 0 0;background:#1e1b1a;color:#faf8f6;font-size:21px;font-weight:600"><img src="cid:${MARK_ATTACHMENT.cid}" width="28" height="28" alt="" style="margin-right:8px;vertical-align:middle">Cuebird</td></tr>
 		<tr><td style="padding:28px 24px 12px;border-radius:0 0 16px 16px;background:#ffffff">
 			<h1 style="margin:0 0 12px;font-size:22px;line-height:28px;font-weight:600">${subject}</h1>
 			${paragraphs.map((text) => html`<p style="margin:0 0 16px">${text}</p>`)}

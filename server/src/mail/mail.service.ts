@@ -2,6 +2,7 @@ import { Injectable } from "@nestjs/common";
 import { createTransport } from "nodemailer";
 import { Settings } from "../settings/settings";
 import {
+	MARK_ATTACHMENT,
 	type MailContent,
 	renderMailHtml,
 	renderMailText,
@@ -36,6 +37,7 @@ export class MailService {
 				subject: content.subject,
 				text: renderMailText(content, this.settings),
 				html: renderMailHtml(content, this.settings),
+				attachments: [MARK_ATTACHMENT],
 			});
 		} catch (error) {
 			// A server's reply can quote the address, and the queue stores the error.

@@ -23,6 +23,7 @@ export function renderPage(page: { title: string; body: Html }): string {
 	<meta name="viewport" content="width=device-width, initial-scale=1">
 	<title>${page.title} · Cuebird</title>
 	<link rel="icon" href="data:,">
+	<link rel="stylesheet" href="/fonts/index.css">
 	${PAGE_STYLES}
 </head>
 <body>

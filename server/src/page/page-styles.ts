@@ -1,4 +1,10 @@
+import path from "node:path";
 import { html } from "./html";
+
+/** Served at /fonts, so that a page calls no third party. */
+export const FONT_DIRECTORY = path.dirname(
+	require.resolve("@fontsource-variable/rubik/index.css"),
+);
 
 /** The app's colour and type tokens, for served pages. */
 export const PAGE_STYLES = html`<style>
@@ -19,7 +25,7 @@ export const PAGE_STYLES = html`<style>
 	body {
 		max-width: 640px; margin: 0 auto; padding: 24px 16px 32px;
 		background: var(--background); color: var(--text); overflow-wrap: anywhere;
-		font: 16px/1.55 Rubik, system-ui, -apple-system, "Segoe UI", Roboto, sans-serif;
+		font: 16px/1.55 "Rubik Variable", system-ui, -apple-system, "Segoe UI", Roboto, sans-serif;
 	}
 	body > header { display: flex; align-items: center; gap: 8px; font-size: 21px; font-weight: 600; }
 	body > footer { display: flex; flex-wrap: wrap; gap: 0 24px; margin-top: 40px; border-top: 1px solid var(--divider); font-size: 14px; }

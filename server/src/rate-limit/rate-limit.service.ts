@@ -1,4 +1,3 @@
-import { createHmac } from "node:crypto";
 import { Injectable } from "@nestjs/common";
 import { getTableName, lt } from "drizzle-orm";
 import { Pool } from "pg";
@@ -7,6 +6,7 @@ import { SECOND_MS } from "../clock/durations";
 import { Database } from "../database/database";
 import { JobTask } from "../job/job-task.decorator";
 import { Settings } from "../settings/settings";
+import { createSignature } from "../signature/signature";
 import { RateLimitedException } from "./rate-limit.exceptions";
 import { rateLimits } from "./rate-limit.table";
 import { RATE_LIMIT_RULES, type RateLimitName } from "./rate-limit-rules";
@@ -25,9 +25,10 @@ export class RateLimitService {
 	/** @throws RateLimitedException when `subject` has used up the limit. */
 	async consumeLimit(name: RateLimitName, subject: string): Promise<void> {
 		// Hashed, so that the table holds no email or IP address.
-		const key = createHmac("sha256", this.settings.signingSecret)
-			.update(`limit:${subject}`)
-			.digest("base64url");
+		const key = createSignature(
+			this.settings.signingSecret,
+			`limit:${subject}`,
+		);
 		try {
 			await this.getLimiter(name).consume(key);
 		} catch (rejection) {
