@@ -22,8 +22,12 @@ export async function switchTheme(page: Page, colorScheme: ColorScheme) {
 }
 
 async function saveScreenshot(page: Page, fileName: string) {
+	// A lazy image outside the viewport, or on a covered screen, never loads.
 	await page.waitForFunction(() =>
-		Array.from(document.images).every((image) => image.complete),
+		Array.from(document.images).every((image) => {
+			const box = image.getBoundingClientRect();
+			return image.complete || box.width === 0 || box.top > window.innerHeight;
+		}),
 	);
 	await page.waitForTimeout(FADE_DURATION_MS);
 	await page.screenshot({
