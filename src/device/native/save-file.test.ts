@@ -7,9 +7,11 @@ jest.mock("expo-sharing", () => ({ shareAsync: jest.fn() }));
 jest.mock("expo-file-system", () => ({
 	Paths: { cache: "file:///cache" },
 	File: class {
-		static downloadFileAsync = (url: string, destination: unknown) =>
-			mockDownload(url, destination);
 		uri: string;
+
+		static downloadFileAsync(url: string, destination: unknown): unknown {
+			return mockDownload(url, destination);
+		}
 
 		constructor(...segments: string[]) {
 			this.uri = segments.join("/");
