@@ -10,6 +10,7 @@ type ApiErrorDetails = {
 	status?: number;
 	fieldErrors?: Record<string, string>;
 	retryAfterSeconds?: number;
+	body?: unknown;
 };
 
 /**
@@ -23,6 +24,8 @@ export class ApiError extends Error {
 	readonly status?: number;
 	readonly fieldErrors: Record<string, string>;
 	readonly retryAfterSeconds?: number;
+	/** The whole response, for a `code` that has fields of its own. */
+	readonly body?: unknown;
 
 	constructor(code: string, message: string, details: ApiErrorDetails = {}) {
 		super(message);
@@ -30,6 +33,7 @@ export class ApiError extends Error {
 		this.status = details.status;
 		this.fieldErrors = details.fieldErrors ?? {};
 		this.retryAfterSeconds = details.retryAfterSeconds;
+		this.body = details.body;
 	}
 }
 
@@ -57,6 +61,7 @@ export function toApiError(error: unknown): ApiError {
 		response.data?.message ?? message,
 		{
 			status: response.status,
+			body: response.data,
 			fieldErrors: response.data?.fieldErrors,
 			retryAfterSeconds: Number(response.headers["retry-after"]) || undefined,
 		},

@@ -5,7 +5,7 @@ import { formatCount } from "~/utils/format-number";
 
 const SECONDS_PER_HOUR = 3600;
 
-function formatReviewTime(secondCount: number): string {
+export function formatReviewTime(secondCount: number): string {
 	const hourCount = secondCount / SECONDS_PER_HOUR;
 	if (hourCount < 1) return t("requests.statistics.underAnHour");
 	return hourCount < 48

@@ -1,1 +1,1 @@
-export { NotFoundPage as default } from "~/pages/not-found";
+export { PaymentSetupPage as default } from "~/pages/payment-setup";

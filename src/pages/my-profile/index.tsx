@@ -14,6 +14,7 @@ import {
 	BankIcon,
 	BlockIcon,
 	CardIcon,
+	DeleteIcon,
 	DocumentIcon,
 	LockIcon,
 	PrivacyIcon,
@@ -86,6 +87,12 @@ export function MyProfilePage() {
 				</SettingsSection>
 				<SettingsSection>
 					<SignOutRow />
+					<LinkRow
+						icon={DeleteIcon}
+						label={t("profile.deletion.title")}
+						href="/account/delete"
+						isDestructive
+					/>
 				</SettingsSection>
 				{user && (
 					<Text variant="caption" color="secondary" align="center">

@@ -9,7 +9,7 @@ export function SignOutRow() {
 		<MenuRow
 			icon={SignOutIcon}
 			label={t("profile.signOut.action")}
-			onPress={() => void signOut()}
+			onPress={signOut}
 		/>
 	);
 }
