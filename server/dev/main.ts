@@ -3,6 +3,8 @@ import { createApp } from "../src/create-app";
 import { migrateDatabase } from "../src/database/migrate-database";
 import { exitWithError } from "../src/exceptions/startup-error";
 import { createMissingDatabase } from "./database-admin";
+import { formatDemoLogins } from "./demo/demo-users";
+import { seedDemoData } from "./demo/seed-demo-data";
 import { getStateDirectory, loadDevSettings } from "./dev-settings";
 import { startPaymentStandIn } from "./payment-stand-in/server";
 import { type ReceivedMail, startSmtpSink } from "./smtp-sink";
@@ -24,6 +26,10 @@ async function startDevServer(): Promise<void> {
 		hostedHostname: new URL(settings.publicUrl).hostname,
 		stateFile: path.join(getStateDirectory(settings), "payments.json"),
 	});
+	const hasDemoData = process.env.SEED_DEMO_DATA !== "false";
+	if (hasDemoData) {
+		await seedDemoData(settings, paymentStandIn);
+	}
 
 	const app = await createApp({ settings });
 	// The browser preview has another origin. A phone needs no CORS.
@@ -34,6 +40,9 @@ async function startDevServer(): Promise<void> {
 	console.log(`API        ${settings.publicUrl}`);
 	console.log(`Payments   ${paymentStandIn.url} (stand-in)`);
 	console.log(`SMTP sink  ${smtpSink.url} (mail is printed here)`);
+	if (hasDemoData) {
+		console.log(`\n${formatDemoLogins()}`);
+	}
 }
 
 startDevServer().catch(exitWithError);
