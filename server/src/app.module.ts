@@ -7,6 +7,8 @@ import { BlockModule } from "./block/block.module";
 import { Clock } from "./clock/clock";
 import { DashboardModule } from "./dashboard/dashboard.module";
 import { DatabaseModule } from "./database/database.module";
+import { DeadlineModule } from "./deadline/deadline.module";
+import { DealMailModule } from "./deal-mail/deal-mail.module";
 import { FeeModule } from "./fee/fee.module";
 import { HealthModule } from "./health/health.module";
 import { JobModule } from "./job/job.module";
@@ -53,6 +55,8 @@ export type AppDependencies = { settings: Settings; clock?: Clock };
 		ProofModule,
 		FeeModule,
 		DashboardModule,
+		DeadlineModule,
+		DealMailModule,
 	],
 })
 export class AppModule {}

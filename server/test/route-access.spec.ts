@@ -9,6 +9,7 @@ const PUBLIC_ROUTES = [
 	"GET /legal/:document",
 	"GET /terms",
 	"GET /privacy",
+	"GET /open/requests/:id",
 	"GET /delete-account",
 	"POST /delete-account",
 	"POST /auth/signup",

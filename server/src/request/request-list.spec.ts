@@ -1,3 +1,4 @@
+import { advanceTime } from "../../test/advance-time";
 import {
 	createRequest,
 	postAction,
@@ -12,6 +13,7 @@ import {
 } from "../../test/factories/user.factory";
 import { listPagedIds } from "../../test/list-paged-ids";
 import { setupApp, type TestApp } from "../../test/setup-app";
+import { DAY_MS } from "../clock/durations";
 
 let app: TestApp;
 beforeAll(async () => {
@@ -48,6 +50,22 @@ it("filters by a repeated status", async () => {
 	});
 
 	expect(ids).toEqual(getIds(paid, offered));
+});
+
+it("tells an open declined request from a closed one", async () => {
+	const closed = await createRequest(app, { status: "declined" });
+	await advanceTime(app, 7 * DAY_MS);
+	const open = await createRequest(app, {
+		song: closed.song,
+		status: "declined",
+	});
+
+	expect(await listRequestIds(open.owner, { open: true })).toEqual(
+		getIds(open),
+	);
+	expect(await listRequestIds(open.owner, { open: false })).toEqual(
+		getIds(closed),
+	);
 });
 
 it("filters by songId", async () => {

@@ -6,6 +6,7 @@ import type {
 	RequestSort,
 } from "./models/list-requests.dto";
 import {
+	CLOSED_STATUSES,
 	REQUEST_STATUSES,
 	type RequestParty,
 	type RequestStatus,
@@ -79,6 +80,7 @@ export type ListVariant = {
 	party: RequestParty;
 	sort: RequestSort;
 	hasSong: boolean;
+	hasOpenFilter: boolean;
 	isWaiting: boolean;
 };
 
@@ -104,6 +106,9 @@ export function prepareListQuery(database: Database, variant: ListVariant) {
 	const condition = and(
 		eq(partyId, sql.placeholder("viewerId")),
 		sql`${requests.status} = listed.status`,
+		variant.hasOpenFilter
+			? eq(requests.isOpen, sql.placeholder("isOpen"))
+			: undefined,
 		sql`(${key}, ${requests.id}) ${comparison} (
 			case when listed.rank = ${cursorRank} then ${sql.placeholder("cursorKey")} else ${start} end,
 			${sql.placeholder("cursorId")}
@@ -141,7 +146,13 @@ function getRank(sort: RequestSort, status: RequestStatus): number {
 }
 
 export function getListParameters(sort: RequestSort, query: ListRequestsQuery) {
-	const statuses = [...new Set(query.status ?? REQUEST_STATUSES)];
+	// Only a declined request can be either open or closed.
+	const statuses = REQUEST_STATUSES.filter(
+		(status) =>
+			(query.status?.includes(status) ?? true) &&
+			(status === "declined" ||
+				query.open !== CLOSED_STATUSES.includes(status)),
+	);
 	const [cursorRank, cursorKey, cursorId] = query.cursor
 		? decodeCursor(query.cursor, "integer", SORTS[sort].cursorType, "id")
 		: [-1, null, NIL_ID];
@@ -149,6 +160,7 @@ export function getListParameters(sort: RequestSort, query: ListRequestsQuery) {
 		statuses,
 		ranks: statuses.map((status) => getRank(sort, status)),
 		songId: query.songId,
+		isOpen: query.open,
 		cursorRank,
 		cursorKey,
 		cursorId,

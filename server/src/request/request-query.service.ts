@@ -54,6 +54,7 @@ export class RequestQueryService {
 			party: viewer.role === "owner" ? "owner" : "influencer",
 			sort,
 			hasSong: Boolean(query.songId),
+			hasOpenFilter: query.open !== undefined,
 			isWaiting: Boolean(query.waiting),
 		}).execute({ ...getListParameters(sort, query), viewerId: viewer.id });
 		const context = this.getMappingContext(viewer.id);

@@ -17,6 +17,12 @@ export const REQUEST_STATUSES = [
 ] as const;
 export type RequestStatus = (typeof REQUEST_STATUSES)[number];
 
+export const CLOSED_STATUSES: readonly RequestStatus[] = [
+	"rejected",
+	"withdrawn",
+	"paid",
+];
+
 /** The statuses in which amountCents counts toward song.committedCents. */
 export const COMMITTED_STATUSES: readonly RequestStatus[] = [
 	"accepted",

@@ -3,6 +3,7 @@ import { and, eq } from "drizzle-orm";
 import { Clock } from "../clock/clock";
 import { Database } from "../database/database";
 import { RecordNotFoundException } from "../exceptions/api-exception";
+import { ReportService } from "../report/report.service";
 import { Settings } from "../settings/settings";
 import { songs } from "../song/song.table";
 import { owners } from "../song/song-owner";
@@ -26,6 +27,7 @@ export class RequestService {
 		private readonly clock: Clock,
 		private readonly settings: Settings,
 		private readonly transitionService: RequestTransitionService,
+		private readonly reportService: ReportService,
 	) {}
 
 	/** The amount may exceed the remaining budget. Returns the request's ID. */
@@ -99,11 +101,22 @@ export class RequestService {
 		}
 	}
 
-	async openDispute(
+	openDispute(
 		userId: string,
 		requestId: string,
-		_description: string,
+		description: string,
 	): Promise<void> {
-		await this.applyCommand({ action: "dispute", requestId, userId });
+		return this.database.transaction(async (transaction) => {
+			await this.transitionService.applyTransition(transaction, {
+				action: "dispute",
+				requestId,
+				userId,
+			});
+			await this.reportService.createReport(
+				userId,
+				{ category: "payment", description, relatedId: requestId },
+				transaction,
+			);
+		});
 	}
 }

@@ -46,6 +46,9 @@ const DEADLINE_ORDER = sql`coalesce(deadline_at, (
 	- (updated_at at time zone 'UTC' - timestamp '2000-01-01')
 ) at time zone 'UTC')`;
 
+/** The predicate of the deadline index, which a query must repeat to use it. */
+export const IS_DEADLINE_RUNNING = sql`deadline_at is not null and overdue_at is null and paused_at is null`;
+
 export const requests = pgTable(
 	"requests",
 	{
@@ -140,9 +143,7 @@ export const requests = pgTable(
 		),
 		index("requests_running_deadline_index")
 			.on(table.deadlineAt)
-			.where(
-				sql`deadline_at is not null and overdue_at is null and paused_at is null`,
-			),
+			.where(IS_DEADLINE_RUNNING),
 		index("requests_unpaid_index")
 			.on(table.id)
 			.where(sql`status in ('approved', 'payment_failed')`),

@@ -132,4 +132,12 @@ export class Settings {
 	@IsInt()
 	@Min(1)
 	readonly paymentOverdueHours: number = 72;
+
+	@IsInt()
+	@Min(1)
+	readonly reminderLeadHours: number = 24;
+
+	@IsInt()
+	@Min(1)
+	readonly unreadMailDelayMinutes: number = 15;
 }

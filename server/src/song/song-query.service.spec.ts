@@ -58,6 +58,14 @@ describe("Browse", () => {
 		]);
 	});
 
+	it("hides the songs of an owner whom the influencer blocked", async () => {
+		const { owner } = await createSong(app);
+
+		await app.request(influencer).put(`/users/${owner.id}/block`);
+
+		expect(await browseSongIds()).toEqual([]);
+	});
+
 	it("gives the influencer's own open request and no offer count", async () => {
 		const offer = await createRequest(app, { influencer });
 		await createRequest(app, { song: offer.song, status: "accepted" });

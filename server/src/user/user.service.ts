@@ -8,6 +8,11 @@ import {
 } from "../exceptions/api-exception";
 import { MediaService } from "../media/media.service";
 import { MediaUrlService } from "../media/media-url.service";
+import {
+	selectStatisticsTotals,
+	toUserStatistics,
+} from "../statistics/user-statistics";
+import { userTotals } from "../statistics/user-totals.table";
 import { SocialAccountDto, UpdateUserDto } from "./models/update-user.dto";
 import { ProfileResponse, UserResponse } from "./models/user.response";
 import { selectSocialAccounts } from "./social-account.queries";
@@ -20,6 +25,7 @@ const PUBLIC_FIELDS = {
 	photoId: users.photoId,
 	bio: users.bio,
 	socialAccounts: selectSocialAccounts(users.id),
+	totals: selectStatisticsTotals(userTotals),
 	createdAt: users.createdAt,
 };
 
@@ -45,30 +51,41 @@ export class UserService {
 	}
 
 	async getUser(id: string): Promise<UserResponse> {
-		const [user] = await this.database
+		const [{ totals, ...user }] = await this.database
 			.select({
 				...PUBLIC_FIELDS,
 				email: users.email,
 				mobile: users.mobile,
+				mailEnabled: users.mailEnabled,
 				termsAcceptedAt: users.termsAcceptedAt,
 				paymentStatus: users.paymentStatus,
 				status: users.status,
 			})
 			.from(users)
+			.leftJoin(userTotals, eq(userTotals.userId, users.id))
 			.where(eq(users.id, id));
-		return { ...user, photoUrl: this.mediaUrls.getImageUrl(user.photoId) };
+		return {
+			...user,
+			userStatistics: toUserStatistics(user.role, totals),
+			photoUrl: this.mediaUrls.getImageUrl(user.photoId),
+		};
 	}
 
 	async getProfile(viewerId: string, id: string): Promise<ProfileResponse> {
 		const [row] = await this.database
 			.select({ ...PUBLIC_FIELDS, isBlocked: hasBlocked(viewerId, id) })
 			.from(users)
+			.leftJoin(userTotals, eq(userTotals.userId, users.id))
 			.where(and(eq(users.id, id), isNull(users.deletedAt)));
 		if (!row) {
 			throw new RecordNotFoundException("user", id);
 		}
-		const { photoId, ...profile } = row;
-		return { ...profile, photoUrl: this.mediaUrls.getImageUrl(photoId) };
+		const { photoId, totals, ...profile } = row;
+		return {
+			...profile,
+			userStatistics: toUserStatistics(profile.role, totals),
+			photoUrl: this.mediaUrls.getImageUrl(photoId),
+		};
 	}
 
 	async updateUser(userId: string, dto: UpdateUserDto): Promise<UserResponse> {

@@ -1,5 +1,6 @@
 import { sql } from "drizzle-orm";
 import {
+	boolean,
 	index,
 	integer,
 	pgEnum,
@@ -57,6 +58,7 @@ export const users = pgTable(
 		termsAcceptedAt: timeColumn().notNull(),
 		photoId: uuid().references(() => media.id),
 		bio: text(),
+		mailEnabled: boolean().notNull().default(true),
 		paymentAccountId: text(),
 		paymentStatus: paymentAccountStatus().notNull().default("none"),
 		status: userStatus().notNull().default("active"),
@@ -69,6 +71,9 @@ export const users = pgTable(
 			.on(sql`lower(${table.email})`)
 			.where(sql`${table.deletedAt} is null`),
 		index("users_photo_index").on(table.photoId),
+		index("users_suspended_index")
+			.on(table.id)
+			.where(sql`${table.status} = 'suspended'`),
 	],
 );
 

@@ -19,6 +19,8 @@ const BOOLEANS = new Map([
 	["false", false],
 ]);
 
+const ToBoolean = () => Transform(({ value }) => BOOLEANS.get(value) ?? value);
+
 export class ListRequestsQuery extends PageQuery {
 	@IsOmittable()
 	@Transform(({ value }) => [value].flat())
@@ -36,9 +38,15 @@ export class ListRequestsQuery extends PageQuery {
 
 	/** Only requests that wait for the caller. */
 	@IsOmittable()
-	@Transform(({ value }) => BOOLEANS.get(value) ?? value)
+	@ToBoolean()
 	@IsBoolean()
 	waiting?: boolean;
+
+	/** Only open, or only closed, requests. A declined one can be either. */
+	@IsOmittable()
+	@ToBoolean()
+	@IsBoolean()
+	open?: boolean;
 
 	/**
 	 * Latest update (the default), nearest deadline, lowest amount or most

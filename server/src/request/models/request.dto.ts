@@ -1,5 +1,6 @@
 import { ApiProperty } from "@nestjs/swagger";
 import { IsISO8601, IsOptional, IsRFC3339, IsUUID } from "class-validator";
+import { IsReportDescription } from "../../report/models/create-report.dto";
 import {
 	IsCents,
 	IsOmittable,
@@ -54,6 +55,6 @@ export class ExtendDeliveryDto {
 }
 
 export class DisputeRequestDto {
-	@IsText({ minLength: 20, maxLength: 1000 })
+	@IsReportDescription()
 	description: string;
 }

@@ -1,17 +1,11 @@
 import { ApiProperty } from "@nestjs/swagger";
 import { ArrayUnique, IsArray, IsIn, IsOptional } from "class-validator";
 import { PLATFORMS, type Platform } from "../../user/user.table";
-import {
-	getHttpsUrlError,
-	MAXIMUM_URL_LENGTH,
-} from "../../validation/https-url";
-import { trimText } from "../../validation/text";
+import { IsHttpsUrl } from "../../validation/https-url.decorator";
 import {
 	IsInteger,
 	IsOmittable,
 	IsText,
-	Normalize,
-	ValidateWith,
 } from "../../validation/validation.decorators";
 
 export const DEFAULT_DELIVERY_DAYS = 7;
@@ -36,8 +30,6 @@ export class ContentRequirementsDto {
 	deliveryDays?: number;
 
 	@IsOptional()
-	@Normalize(trimText)
-	@ValidateWith(getHttpsUrlError)
-	@ApiProperty({ maxLength: MAXIMUM_URL_LENGTH })
+	@IsHttpsUrl()
 	soundUrl?: string | null;
 }

@@ -3,6 +3,7 @@ import { Type } from "class-transformer";
 import {
 	ArrayMaxSize,
 	IsArray,
+	IsBoolean,
 	IsObject,
 	IsOptional,
 	IsUUID,
@@ -49,6 +50,11 @@ export class UpdateUserDto {
 	@IsOptional()
 	@IsUUID()
 	photoId?: string | null;
+
+	/** Mail about unread deal events. Deadline reminders are always sent. */
+	@IsOmittable()
+	@IsBoolean()
+	mailEnabled?: boolean;
 
 	/** Replaces the whole list. */
 	@IsOmittable()

@@ -1,4 +1,5 @@
 import { ApiProperty } from "@nestjs/swagger";
+import { UserStatisticsResponse } from "../../statistics/models/user-statistics.response";
 import {
 	PAYMENT_STATUSES,
 	type PaymentStatus,
@@ -34,6 +35,7 @@ class BaseProfileResponse extends UserSummaryResponse {
 
 	bio: string | null;
 	socialAccounts: SocialAccountResponse[];
+	userStatistics: UserStatisticsResponse;
 	createdAt: Date;
 }
 
@@ -48,6 +50,7 @@ export class UserResponse extends BaseProfileResponse {
 	email: string;
 	mobile: string;
 	photoId: string | null;
+	mailEnabled: boolean;
 	termsAcceptedAt: Date;
 
 	@ApiProperty({ enum: PAYMENT_STATUSES, enumName: "PaymentAccountStatus" })

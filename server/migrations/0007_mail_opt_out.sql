@@ -1,0 +1,2 @@
+ALTER TABLE "users" ADD COLUMN "mail_enabled" boolean DEFAULT true NOT NULL;--> statement-breakpoint
+CREATE INDEX "users_suspended_index" ON "users" USING btree ("id") WHERE "users"."status" = 'suspended';
