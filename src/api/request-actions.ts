@@ -75,3 +75,8 @@ export function disputeDecline({ id }: PromotionRequest, description: string) {
 		body: { description },
 	});
 }
+
+/** The response has an `authenticationUrl` when the owner's bank asks for a check. */
+export function retryPayment({ id }: PromotionRequest) {
+	return api.post("/requests/{id}/retry-payment", { path: { id } });
+}

@@ -45,24 +45,33 @@ export function getRequest(user: TestUser, { id }: RecordReference) {
 	return user.api.get("/requests/{id}", { path: { id } });
 }
 
-/** A job settles the payment, shortly after the approval has been answered. */
-export async function waitForStatus(
+/** Polls for a change that a job makes, such as a payment or an expiry. */
+export async function waitForRequest<Field extends "status" | "lastEventType">(
 	user: TestUser,
 	reference: RecordReference,
-	expectedStatus: RequestStatus,
+	field: Field,
+	expectedValue: Schemas["PromotionRequestDetailResponse"][Field],
 ) {
 	const deadline = Date.now() + STATUS_TIMEOUT_MS;
 	let request = await getRequest(user, reference);
-	while (request.status !== expectedStatus) {
+	while (request[field] !== expectedValue) {
 		if (Date.now() > deadline) {
 			throw new Error(
-				`status=${request.status} never became expectedStatus=${expectedStatus}`,
+				`${field}=${request[field]} never became expectedValue=${expectedValue}`,
 			);
 		}
 		await setTimeout(POLL_INTERVAL_MS);
 		request = await getRequest(user, reference);
 	}
 	return request;
+}
+
+export function waitForStatus(
+	user: TestUser,
+	reference: RecordReference,
+	expectedStatus: RequestStatus,
+) {
+	return waitForRequest(user, reference, "status", expectedStatus);
 }
 
 type DealStatus = Exclude<RequestStatus, "approved">;

@@ -1,6 +1,7 @@
 import { useMutation } from "@tanstack/react-query";
 import { setStringAsync } from "expo-clipboard";
 import { useTranslation } from "react-i18next";
+import { Share } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 import type { RequestDetail } from "~/api/request";
 import { MenuRow, type MenuRowProps } from "~/components/item/menu-row";
@@ -8,12 +9,19 @@ import { useViewerParty } from "~/components/request/request-parties";
 import { useDevice } from "~/device/context";
 import { useIsOffline } from "~/hooks/offline";
 import { Card } from "~/primitives/card";
-import { CopyIcon, DownloadIcon } from "~/primitives/icons";
+import {
+	CopyIcon,
+	DownloadIcon,
+	ExternalIcon,
+	LicenseIcon,
+	ShareIcon,
+} from "~/primitives/icons";
 import { showErrorToast, showSuccessToast } from "~/primitives/toast";
+import { openLink } from "~/utils/open-link";
 
 /** The audio, the caption and the license that acceptance unlocks. */
 export function DealResources({ request }: { request: RequestDetail }) {
-	const rows = usePostRows(request);
+	const rows = [...usePostRows(request), ...useLicenseRows(request)];
 	if (rows.length === 0) return null;
 	return (
 		<Card style={styles.card}>
@@ -64,6 +72,32 @@ function usePostRows({ song, audioUrl }: RequestDetail): MenuRowProps[] {
 			onPress: () => void copyCaption(),
 		},
 	];
+}
+
+function useLicenseRows(request: RequestDetail): MenuRowProps[] {
+	const { t } = useTranslation();
+	const viewer = useViewerParty();
+	const { licenseUrl } = request;
+	if (!licenseUrl) return [];
+
+	const isVoid = !request.isOpen && request.status !== "paid";
+	const openRow = {
+		icon: LicenseIcon,
+		trailingIcon: ExternalIcon,
+		label: t("requests.license.open"),
+		description: t(`requests.license.hints.${isVoid ? "void" : viewer}`),
+		onPress: () => void openLink(licenseUrl),
+	};
+	const shareRow = {
+		icon: ShareIcon,
+		label: t("requests.license.share"),
+		// Android ignores `url`, and iOS would share it twice beside `message`.
+		onPress: () =>
+			void Share.share({ message: licenseUrl }).catch(() =>
+				showErrorToast(t("requests.license.shareFailed")),
+			),
+	};
+	return isVoid ? [openRow] : [openRow, shareRow];
 }
 
 const styles = StyleSheet.create((theme) => ({

@@ -5,6 +5,7 @@ const ADVANCING_ACTIONS: RequestAction[] = [
 	"accept_counter",
 	"approve",
 	"submit_proof",
+	"retry_payment",
 	"extend",
 	"dispute",
 	"revise",

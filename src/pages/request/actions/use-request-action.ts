@@ -8,13 +8,15 @@ import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
 import {
 	commitRequestWrite,
+	getRequestQuery,
 	type PromotionRequest,
 	type RequestAction,
 	type RequestDetail,
 } from "~/api/request";
-import { extendDelivery } from "~/api/request-actions";
+import { extendDelivery, retryPayment } from "~/api/request-actions";
 import { useConfirmation } from "~/components/sheet/use-confirmation";
 import { useMenu } from "~/components/sheet/use-menu";
+import { useDevice } from "~/device/context";
 import { CalendarIcon } from "~/primitives/icons";
 import { showErrorToast, showSuccessToast } from "~/primitives/toast";
 import { getErrorMessage } from "~/utils/error-message";
@@ -42,6 +44,7 @@ export function useRequestAction(
 	action: RequestAction,
 ) {
 	const { t } = useTranslation();
+	const device = useDevice();
 	const queryClient = useQueryClient();
 	const requestConfirmation = useConfirmation();
 	const openMenu = useMenu();
@@ -90,6 +93,20 @@ export function useRequestAction(
 		return openMenu(t("requests.confirm.extend.title", { name }), items);
 	}
 
+	async function retryAndAuthenticate() {
+		const result = await commitRequestWrite(queryClient, retryPayment(request));
+		let { status } = result;
+		if (result.authenticationUrl) {
+			await device.openHostedPage(result.authenticationUrl);
+			({ status } = await queryClient.fetchQuery(getRequestQuery(request.id)));
+		}
+		if (status === "paid") {
+			showSuccessToast(t("requests.paymentFailure.retrySucceeded"));
+		} else {
+			showErrorToast(t("requests.paymentFailure.retryFailed"));
+		}
+	}
+
 	function start() {
 		switch (action) {
 			case "submit_proof":
@@ -101,7 +118,7 @@ export function useRequestAction(
 			case "extend":
 				return chooseExtension();
 			case "retry_payment":
-				return undefined;
+				return mutate(retryAndAuthenticate);
 			default:
 				return confirmAndSend(action);
 		}
