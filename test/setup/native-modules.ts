@@ -48,3 +48,9 @@ jest.mock("@gorhom/bottom-sheet", () => ({
 	__esModule: true,
 	...require("@gorhom/bottom-sheet/mock"),
 }));
+
+// expo-router's testing library installs this mock, which omits useReducedMotion.
+jest.mock("react-native-reanimated/mock", () => ({
+	...jest.requireActual("react-native-reanimated/mock"),
+	useReducedMotion: () => false,
+}));
