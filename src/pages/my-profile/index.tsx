@@ -16,6 +16,7 @@ import {
 	CardIcon,
 	DeleteIcon,
 	DocumentIcon,
+	DownloadIcon,
 	LockIcon,
 	PrivacyIcon,
 	ReportIcon,
@@ -51,6 +52,11 @@ export function MyProfilePage() {
 						label={t(`paymentSetup.${role}.title`)}
 						description={user && t(`paymentSetup.status.${user.paymentStatus}`)}
 						href="/payment-setup"
+					/>
+					<LinkRow
+						icon={DownloadIcon}
+						label={t("profile.statements.title")}
+						href="/account/statements"
 					/>
 				</SettingsSection>
 				<SettingsSection title={t("profile.sections.preferences")}>
