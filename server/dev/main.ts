@@ -6,6 +6,7 @@ import { createMissingDatabase } from "./database-admin";
 import { formatDemoLogins } from "./demo/demo-users";
 import { seedDemoData } from "./demo/seed-demo-data";
 import { getStateDirectory, loadDevSettings } from "./dev-settings";
+import { FakePushGateway } from "./fake-push-gateway";
 import { startPaymentStandIn } from "./payment-stand-in/server";
 import { type ReceivedMail, startSmtpSink } from "./smtp-sink";
 
@@ -31,7 +32,7 @@ async function startDevServer(): Promise<void> {
 		await seedDemoData(settings, paymentStandIn);
 	}
 
-	const app = await createApp({ settings });
+	const app = await createApp({ settings, pushGateway: FakePushGateway });
 	// The browser preview has another origin. A phone needs no CORS.
 	app.enableCors({ exposedHeaders: ["Retry-After"], maxAge: 3600 });
 	app.enableShutdownHooks();

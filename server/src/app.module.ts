@@ -1,9 +1,11 @@
-import { type DynamicModule, Module } from "@nestjs/common";
+import { type DynamicModule, Module, type Type } from "@nestjs/common";
 import { AccountDeletionModule } from "./account-deletion/account-deletion.module";
 import { AdminModule } from "./admin/admin.module";
 import { AuthModule } from "./auth/auth.module";
 import { SessionModule } from "./auth/session.module";
+import { BadgeModule } from "./badge/badge.module";
 import { BlockModule } from "./block/block.module";
+import { ChatModule } from "./chat/chat.module";
 import { Clock } from "./clock/clock";
 import { DashboardModule } from "./dashboard/dashboard.module";
 import { DatabaseModule } from "./database/database.module";
@@ -16,9 +18,14 @@ import { LegalModule } from "./legal/legal.module";
 import { LicenseModule } from "./license/license.module";
 import { LoggingModule } from "./logging/logging.module";
 import { MediaModule } from "./media/media.module";
+import { NotificationModule } from "./notification/notification.module";
 import { PaymentModule } from "./payment/payment.module";
 import { ProofModule } from "./proof/proof.module";
+import { PushGateway } from "./push/push-gateway";
+import { SocketPushGateway } from "./push/socket-push-gateway";
 import { RateLimitModule } from "./rate-limit/rate-limit.module";
+import { RealtimeModule } from "./realtime/realtime.module";
+import { SocketModule } from "./realtime/socket.module";
 import { ReportModule } from "./report/report.module";
 import { RequestModule } from "./request/request.module";
 import { Settings } from "./settings/settings";
@@ -28,7 +35,11 @@ import { StatementModule } from "./statement/statement.module";
 import { UserModule } from "./user/user.module";
 
 /** What an entry point hands in. Every module can inject these. */
-export type AppDependencies = { settings: Settings; clock?: Clock };
+export type AppDependencies = {
+	settings: Settings;
+	clock?: Clock;
+	pushGateway?: Type<PushGateway>;
+};
 
 @Module({
 	imports: [
@@ -37,6 +48,7 @@ export type AppDependencies = { settings: Settings; clock?: Clock };
 		JobModule,
 		SessionModule,
 		RateLimitModule,
+		RealtimeModule,
 		HealthModule,
 		SettingsModule,
 		LegalModule,
@@ -55,6 +67,10 @@ export type AppDependencies = { settings: Settings; clock?: Clock };
 		ProofModule,
 		FeeModule,
 		DashboardModule,
+		ChatModule,
+		NotificationModule,
+		BadgeModule,
+		SocketModule,
 		DeadlineModule,
 		DealMailModule,
 	],
@@ -64,10 +80,12 @@ export class AppModule {}
 export function configureAppModule({
 	settings,
 	clock = new Clock(),
+	pushGateway = SocketPushGateway,
 }: AppDependencies): DynamicModule {
 	const providers = [
 		{ provide: Settings, useValue: settings },
 		{ provide: Clock, useValue: clock },
+		{ provide: PushGateway, useClass: pushGateway },
 	];
 	return { module: AppModule, global: true, providers, exports: providers };
 }

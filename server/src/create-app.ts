@@ -5,6 +5,7 @@ import { Logger } from "nestjs-pino";
 import { type AppDependencies, configureAppModule } from "./app.module";
 import { ApiExceptionFilter } from "./exceptions/api-exception.filter";
 import { FONT_DIRECTORY } from "./page/page-styles";
+import { createSocketAdapter } from "./realtime/socket-adapter";
 import { FieldValidationPipe } from "./validation/field-validation.pipe";
 
 /** Builds the server for every entry point. The database must be migrated. */
@@ -29,5 +30,6 @@ export async function createApp(
 	app.useStaticAssets(FONT_DIRECTORY, { prefix: "/fonts", maxAge: "30d" });
 	app.useGlobalPipes(new FieldValidationPipe());
 	app.useGlobalFilters(new ApiExceptionFilter());
+	app.useWebSocketAdapter(createSocketAdapter(app));
 	return app;
 }

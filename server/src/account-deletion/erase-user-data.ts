@@ -11,6 +11,7 @@ import {
 import { auditLog } from "../admin/audit-log.table";
 import { resetCodes, sessions } from "../auth/session.table";
 import { blocks } from "../block/block.table";
+import { deleteConversations } from "../chat/delete-conversations";
 import type { Transaction } from "../database/database";
 import { licenses } from "../license/license.table";
 import { deleteMedia } from "../media/delete-media";
@@ -40,6 +41,7 @@ export async function eraseUserData(
 	await eraseLicenses(transaction, user);
 	await eraseAuditReasons(transaction, user);
 	await eraseReports(transaction, user);
+	await deleteConversations(transaction, user.id);
 	for (const table of [
 		sessions,
 		resetCodes,

@@ -4,6 +4,8 @@ import { DocumentBuilder, SwaggerModule } from "@nestjs/swagger";
 import { configureAppModule } from "../app.module";
 import { ErrorResponse } from "../exceptions/models/error.response";
 import { exitWithError } from "../exceptions/startup-error";
+import { ClientEvents } from "../realtime/models/client-events.dto";
+import { ServerEvents } from "../realtime/models/server-events.response";
 import { Settings } from "../settings/settings";
 
 /** Runs from the output of `nest build`, where the Swagger plugin has run. */
@@ -21,7 +23,7 @@ async function generateOpenApi(): Promise<void> {
 		.addSecurityRequirements("bearer")
 		.build();
 	const document = SwaggerModule.createDocument(app, config, {
-		extraModels: [ErrorResponse],
+		extraModels: [ClientEvents, ServerEvents, ErrorResponse],
 	});
 	await writeFile("openapi.json", `${JSON.stringify(document, null, "\t")}\n`);
 }

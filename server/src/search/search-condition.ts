@@ -8,11 +8,22 @@ const SHORT_LATIN_WORD = /^[\p{Script=Latin}\d]{1,2}$/u;
  * `searchText` is `to_search_text(...)` of a text that starts with a space.
  */
 export function matchesSearch(searchText: SQLWrapper, search: string): SQL {
-	const words = search.normalize().split(/\s+/, MAXIMUM_WORD_COUNT);
-	const conditions = words.map((word) => {
-		// A word of under three characters has trigrams only as a word's prefix.
-		const term = SHORT_LATIN_WORD.test(word) ? ` ${word}` : word;
-		return sql`${searchText} like to_search_pattern(${term})`;
-	});
+	const conditions = getSearchTerms(search).map(
+		(term) => sql`${searchText} like to_search_pattern(${term})`,
+	);
 	return sql`(${sql.join(conditions, sql` and `)})`;
+}
+
+/** The index of the first word of `search`, not counting the leading space. */
+export function findSearchIndex(searchText: SQLWrapper, search: string) {
+	const [term] = getSearchTerms(search);
+	// strpos() counts from 1.
+	const offset = term.startsWith(" ") ? 1 : 2;
+	return sql<number>`strpos(${searchText}, to_search_text(${term})) - ${offset}`;
+}
+
+function getSearchTerms(search: string): string[] {
+	const words = search.normalize().split(/\s+/, MAXIMUM_WORD_COUNT);
+	// A word of under three characters has trigrams only as a word's prefix.
+	return words.map((word) => (SHORT_LATIN_WORD.test(word) ? ` ${word}` : word));
 }

@@ -6,6 +6,7 @@ import { RecordNotFoundException } from "../../exceptions/api-exception";
 import { enqueueJob } from "../../job/enqueue-job";
 import { issueLicense } from "../../license/issue-license";
 import { NotificationService } from "../../notification/notification.service";
+import { publishFrame } from "../../realtime/bus-event";
 import { Settings } from "../../settings/settings";
 import { songs } from "../../song/song.table";
 import { updateTotals } from "../../statistics/update-totals";
@@ -118,6 +119,10 @@ export class RequestTransitionService {
 				recordId: after.id,
 			})),
 		);
+		await publishFrame(transaction, [after.ownerId, after.influencerId], {
+			event: "request.changed",
+			data: { requestId: after.id, songId: after.songId },
+		});
 		if (job) await enqueueJob(transaction, job, { requestId: after.id });
 	}
 

@@ -1,0 +1,4 @@
+export class BadgesResponse {
+	unreadMessageCount: number;
+	unreadNotificationCount: number;
+}

@@ -1,0 +1,20 @@
+import { Module } from "@nestjs/common";
+import { MediaModule } from "../media/media.module";
+import { ConversationController } from "./conversation.controller";
+import { ConversationService } from "./conversation.service";
+import { MessageService } from "./message.service";
+import { MessageDeliveryService } from "./message-delivery.service";
+import { ReceiptService } from "./receipt.service";
+
+@Module({
+	imports: [MediaModule],
+	controllers: [ConversationController],
+	providers: [
+		ConversationService,
+		MessageService,
+		MessageDeliveryService,
+		ReceiptService,
+	],
+	exports: [ConversationService, MessageService, ReceiptService],
+})
+export class ChatModule {}

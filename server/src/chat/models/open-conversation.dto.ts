@@ -1,0 +1,6 @@
+import { IsUUID } from "class-validator";
+
+export class OpenConversationDto {
+	@IsUUID()
+	participantId: string;
+}
