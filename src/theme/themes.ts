@@ -102,7 +102,7 @@ const lightTones = {
 export const lightTheme: Theme = {
 	...baseTheme,
 	isDark: false,
-	backdrop: { opacity: 0.24, luminance: { minimum: 0.2, maximum: 1 } },
+	backdrop: { opacity: 0.24, luminance: { minimum: 0.3, maximum: 1 } },
 	colors: {
 		...fixedColors,
 		background: LIGHT_BACKGROUND,

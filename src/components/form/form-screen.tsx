@@ -1,4 +1,5 @@
 import type { Ref } from "react";
+import { useTranslation } from "react-i18next";
 import {
 	KeyboardAwareScrollView,
 	type KeyboardAwareScrollViewRef,
@@ -35,10 +36,14 @@ export function FormScreen({
 	children,
 	...screenProps
 }: Props) {
+	const { t } = useTranslation();
 	const footer = (
 		<ActionBar
 			errorMessage={submission.errorMessage}
-			note={footerNote}
+			// An invalid field that cannot take the focus, such as a checkbox, can be out of view.
+			note={
+				submission.hasInvalidFields ? t("common.invalidFields") : footerNote
+			}
 			primary={
 				<WriteButton
 					variant={isDestructive ? "destructive" : "filled"}

@@ -25,6 +25,7 @@ type Options<Values extends FieldValues, Result> = {
 export type FormSubmission = {
 	submit: () => void;
 	isSubmitting: boolean;
+	hasInvalidFields: boolean;
 	/** The failure that belongs to no field. */
 	errorMessage: string | undefined;
 };
@@ -39,7 +40,7 @@ export function useFormSubmission<Values extends FieldValues, Result>(
 		confirmsDiscard = true,
 	}: Options<Values, Result>,
 ): FormSubmission {
-	const { isDirty } = form.formState;
+	const { isDirty, errors } = form.formState;
 	const liftDiscardGuard = useDiscardGuard(confirmsDiscard && isDirty);
 	// State would update too late for a second tap in the same frame.
 	const isSavingRef = useRef(false);
@@ -85,6 +86,7 @@ export function useFormSubmission<Values extends FieldValues, Result>(
 	return {
 		submit: () => void form.handleSubmit(saveValues, playErrorHaptic)(),
 		isSubmitting: mutation.isPending,
+		hasInvalidFields: Object.keys(errors).length > 0,
 		errorMessage:
 			error && getFieldErrors(error).length === 0
 				? getErrorMessage(error)

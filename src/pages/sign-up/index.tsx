@@ -65,7 +65,7 @@ export function SignUpPage() {
 				control={control}
 				name="mobile"
 				label={t("auth.signUp.mobile")}
-				placeholder={t("auth.signUp.mobilePlaceholder")}
+				hint={t("auth.signUp.mobileHint")}
 				inputMode="tel"
 				autoComplete="tel"
 			/>
