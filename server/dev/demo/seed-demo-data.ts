@@ -79,6 +79,8 @@ export async function seedDemoData(
 
 async function sweepDeadlines(app: INestApplicationContext): Promise<void> {
 	const { taskList } = app.get(TaskRegistry);
+	await taskList.process_deadlines({});
+	await taskList.queue_reminders({});
 	await runOnce({
 		pgPool: app.get(Pool),
 		taskList,

@@ -97,6 +97,6 @@ export function renderOutcomeForm(
 export function renderUnavailablePage(): string {
 	return renderPage({
 		title: "This link no longer works",
-		body: html`<p class="muted">Go back to Cuebird and start again.</p>`,
+		body: html`${STYLES}<p class="muted">Go back to Cuebird and start again.</p>`,
 	});
 }

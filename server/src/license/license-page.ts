@@ -50,7 +50,7 @@ const STYLES = html`<style>
 	.song svg { flex: none; }
 	.song h2 { margin: 8px 0 0; font-weight: 600; }
 	.void .song svg { opacity: 0.3; }
-	.license dl { display: grid; grid-template-columns: repeat(auto-fit, minmax(min(130px, 100%), 1fr)); gap: 16px; }
+	.license dl { display: grid; grid-template-columns: 1fr 1fr; gap: 16px; }
 	.license dd { margin: 0; }
 	.reference { grid-column: 1 / -1; }
 	.reference dd { font: 13px/20px ui-monospace, monospace; }
