@@ -11,6 +11,7 @@ import {
 import { auditLog } from "../admin/audit-log.table";
 import { resetCodes, sessions } from "../auth/session.table";
 import { blocks } from "../block/block.table";
+import { conversationMembers } from "../chat/chat.table";
 import { deleteConversations } from "../chat/delete-conversations";
 import type { Transaction } from "../database/database";
 import { licenses } from "../license/license.table";
@@ -27,7 +28,7 @@ import { socialAccounts, type User, users } from "../user/user.table";
 const DELETED_USER_NAME = "Deleted user";
 
 export function isRequestOf(userId: string): SQL {
-	return sql`${userId} in (${requests.ownerId}, ${requests.influencerId})`;
+	return sql`(${requests.ownerId} = ${userId} or ${requests.influencerId} = ${userId})`;
 }
 
 /** A table that holds a user's text or personal data needs a line here. */
@@ -41,6 +42,7 @@ export async function eraseUserData(
 	await eraseLicenses(transaction, user);
 	await eraseAuditReasons(transaction, user);
 	await eraseReports(transaction, user);
+	// After the redactions, which find their texts through the conversations.
 	await deleteConversations(transaction, user.id);
 	for (const table of [
 		sessions,
@@ -163,6 +165,7 @@ function selectRelatedIds(user: User): SQL {
 		select ${user.id}::uuid
 		union all select id from ${songs} where owner_id = ${user.id}
 		union all select unnest(array[id, owner_id, influencer_id]) from ${requests} where ${isRequestOf(user.id)}
+		union all select unnest(array[conversation_id, participant_id]) from ${conversationMembers} where user_id = ${user.id}
 	)`;
 }
 

@@ -6,6 +6,7 @@ import {
 } from "../../test/factories/user.factory";
 import { type Mailbox, startMailbox } from "../../test/mailbox";
 import { setupApp, type TestApp } from "../../test/setup-app";
+import { TestSocket } from "../../test/test-socket";
 import { MINUTE_MS } from "../clock/durations";
 import { MailService } from "../mail/mail.service";
 
@@ -80,6 +81,18 @@ describe("POST /auth/password", () => {
 
 		expect((await app.request(phone).get("/users/me")).status).toBe(200);
 		expect((await app.request(tablet).get("/users/me")).status).toBe(401);
+	});
+
+	it("closes the other sessions' sockets", async () => {
+		const phone = await createUser(app);
+		const socket = await TestSocket.connect(
+			app,
+			await createSession(app, phone),
+		);
+
+		await changePassword(phone);
+
+		expect(await socket.closed).toBe(4401);
 	});
 
 	it("voids a reset code", async () => {

@@ -19,7 +19,7 @@ export function getPrivacyPolicy(settings: Settings): LegalDocumentResponse {
 				paragraphs: [
 					"Your account: your role, name, email address, mobile number, a salted hash of your password, and when you accepted the terms. If you add them, also your photo, bio and social accounts.",
 					"What you do here: songs and covers, offers, proof links, messages, notifications, blocks, reports, and the amount and date of each payment. We remove location and camera details from images. Audio is stored as you upload it, with its tags.",
-					"For payments: your account's reference and status at our payment provider, an influencer's payout country, and the brand, last four digits and expiry date of an owner's card. Full card numbers, bank details and identity documents go straight to the provider.",
+					"For payments: your account's reference and status at our payment provider, and an influencer's payout country. We read the brand, last four digits and expiry date of an owner's card from the provider, to show and check them. Full card numbers, bank details and identity documents go straight to the provider.",
 					"To limit abuse, we count attempts under a hash of your IP address or email address, for about a day at most.",
 				],
 			},

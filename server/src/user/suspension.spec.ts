@@ -14,6 +14,7 @@ import {
 	type TestUser,
 } from "../../test/factories/user.factory";
 import { setupApp, type TestApp } from "../../test/setup-app";
+import { TestSocket } from "../../test/test-socket";
 
 const SUSPENDED = { statusCode: 403, code: "suspended" };
 
@@ -57,6 +58,15 @@ describe("UPDATE users SET status = 'suspended'", () => {
 		await suspendUser(app, user);
 
 		expect((await client.get("/users/me")).body).toMatchObject(SUSPENDED);
+	});
+
+	it("closes a live socket on another instance", async () => {
+		const { owner } = await createRequest(app, { status: "accepted" });
+		const socket = await TestSocket.connect(await app.startInstance(), owner);
+
+		await suspendUser(app, owner);
+
+		expect(await socket.closed).toBe(4403);
 	});
 
 	it("stops sign-in", async () => {
