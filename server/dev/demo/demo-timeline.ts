@@ -2,6 +2,7 @@ import { ReportService } from "../../src/report/report.service";
 import { DEMO_TRACKS } from "../media/demo-tracks";
 import { CLOSED_DEALS } from "./closed-deals";
 import type { DemoActor } from "./demo-actor";
+import { DEMO_CHATS, sendDemoMessage } from "./demo-chats";
 import { DEMO_SONGS } from "./demo-songs";
 import { DEMO_USERS } from "./demo-users";
 import { OPEN_DEALS } from "./open-deals";
@@ -28,6 +29,12 @@ export function listDemoEvents(actor: DemoActor): DemoEvent[] {
 				run: () => actor.applyStep(deal, step),
 			})),
 		]),
+		...DEMO_CHATS.flatMap((chat) =>
+			chat.messages.map(([daysAgo, sender, text]) => ({
+				daysAgo,
+				run: () => sendDemoMessage(actor, chat, sender, text),
+			})),
+		),
 		{
 			daysAgo: 2,
 			run: () =>

@@ -166,6 +166,17 @@ describe("GET /conversations/:id/messages", () => {
 		});
 	});
 
+	it("returns only the messages before beforeSequence", async () => {
+		const chat = await createChat(app);
+		await createMessages(app, chat, "owner", ["a", "b", "c"]);
+
+		const response = await app
+			.request(chat.influencer)
+			.get(`/conversations/${chat.conversationId}/messages?beforeSequence=2`);
+
+		expect(response.body.items).toMatchObject([{ text: "a" }]);
+	});
+
 	it("returns only the messages after afterSequence", async () => {
 		const chat = await createChat(app);
 		await createMessages(app, chat, "owner", ["a", "b", "c"]);

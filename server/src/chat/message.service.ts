@@ -76,11 +76,12 @@ export class MessageService {
 	async listMessages(
 		userId: string,
 		conversationId: string,
-		{ cursor, limit, afterSequence = 0 }: MessageQuery,
+		query: MessageQuery,
 	): Promise<MessagePageResponse> {
+		const { cursor, limit, afterSequence = 0 } = query;
 		const [beforeSequence] = cursor
 			? decodeCursor(cursor, "integer")
-			: [MAXIMUM_SEQUENCE];
+			: [query.beforeSequence ?? MAXIMUM_SEQUENCE];
 		await this.getMember(userId, conversationId);
 		const rows = await this.pageQuery.execute({
 			conversationId,

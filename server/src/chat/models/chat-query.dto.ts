@@ -20,4 +20,10 @@ export class MessageQuery extends PageQuery {
 	@Type(() => Number)
 	@IsInteger({ minimum: 0, maximum: MAXIMUM_SEQUENCE })
 	afterSequence?: number;
+
+	/** Leaves out this message and newer ones. `cursor` takes its place. */
+	@IsOmittable()
+	@Type(() => Number)
+	@IsInteger({ minimum: 1, maximum: MAXIMUM_SEQUENCE })
+	beforeSequence?: number;
 }
