@@ -20,6 +20,7 @@ export type ProofLink = Schemas["ProofLinkResponse"];
 export type RequestFilter = {
 	status?: RequestStatus[];
 	songId?: string;
+	open?: boolean;
 	/** Keeps only the requests in which it is the viewer's turn. */
 	waiting?: boolean;
 	sort?: RequestSort;

@@ -41,7 +41,6 @@ export { default as MusicIcon } from "iconsax-react-nativejs/dist/esm/Musicnote"
 export { default as SongsIcon } from "iconsax-react-nativejs/dist/esm/MusicPlaylist";
 export { default as BellIcon } from "iconsax-react-nativejs/dist/esm/Notification";
 export { default as PauseIcon } from "iconsax-react-nativejs/dist/esm/Pause";
-export { default as PlayIcon } from "iconsax-react-nativejs/dist/esm/Play";
 export { default as PeopleIcon } from "iconsax-react-nativejs/dist/esm/Profile2User";
 export { default as RetryIcon } from "iconsax-react-nativejs/dist/esm/Refresh2";
 export { default as SearchIcon } from "iconsax-react-nativejs/dist/esm/SearchNormal1";

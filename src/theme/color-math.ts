@@ -34,6 +34,12 @@ export function getLuminance(color: string): number {
 	);
 }
 
+/** Returns 0 for a gray, up to 255 for a pure hue. */
+export function getChroma(color: string): number {
+	const channels = CHANNEL_OFFSETS.map((offset) => parseChannel(color, offset));
+	return Math.max(...channels) - Math.min(...channels);
+}
+
 /** Darkens or lightens `color` until its luminance is within the range. */
 export function clampLuminance(
 	color: string,

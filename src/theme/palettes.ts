@@ -1,3 +1,5 @@
+import { getChroma } from "./color-math";
+
 export type Palette = readonly [string, string, string];
 
 /** Tints a screen that has no cover to take its colours from. */
@@ -22,12 +24,21 @@ export function generatePalette(seed: string): Palette {
 	return generatedPalettes[codeSum % generatedPalettes.length] ?? brandPalette;
 }
 
+export function getMostVividColor(palette: Palette): string {
+	return palette.reduce((vivid, color) =>
+		getChroma(color) > getChroma(vivid) ? color : vivid,
+	);
+}
+
+/** A near-gray beside vivid colors would muddy the tint, so the most vivid one replaces it. */
 export function getSongPalette(song: {
 	id: string;
 	coverColors: string[];
 }): Palette {
 	const [first, second, third] = song.coverColors;
-	return first && second && third
-		? [first, second, third]
-		: generatePalette(song.id);
+	if (!first || !second || !third) return generatePalette(song.id);
+	const vividColor = getMostVividColor([first, second, third]);
+	const replaceGray = (color: string) =>
+		getChroma(color) < getChroma(vividColor) / 3 ? vividColor : color;
+	return [replaceGray(first), replaceGray(second), replaceGray(third)];
 }

@@ -1,20 +1,17 @@
-import { clampLuminance, getLuminance } from "~/theme/color-math";
-import { getSongPalette } from "~/theme/palettes";
+import { clampLuminance } from "~/theme/color-math";
+import { getMostVividColor, getSongPalette } from "~/theme/palettes";
 
 // Both ranges keep 3:1 against the tinted background of their theme.
 const DARK_THEME_LUMINANCE = { minimum: 0.42, maximum: 1 };
 const LIGHT_THEME_LUMINANCE = { minimum: 0, maximum: 0.13 };
 
-/** Returns the cover's lightest color, adjusted to stand out as a progress fill. */
+/** Returns the cover's most vivid color, adjusted to stand out as a progress fill. */
 export function getAccentColor(
 	song: { id: string; coverColors: string[] },
 	isDark: boolean,
 ): string {
-	const lightestColor = getSongPalette(song).reduce((lightest, color) =>
-		getLuminance(color) > getLuminance(lightest) ? color : lightest,
-	);
 	return clampLuminance(
-		lightestColor,
+		getMostVividColor(getSongPalette(song)),
 		isDark ? DARK_THEME_LUMINANCE : LIGHT_THEME_LUMINANCE,
 	);
 }

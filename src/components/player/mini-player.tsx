@@ -33,13 +33,13 @@ export function MiniPlayer() {
 
 function MiniPlayerCard({ song }: { song: PlayableSong }) {
 	const { t } = useTranslation();
-	const { isDark } = useUnistyles().theme;
+	const { isDark, colors } = useUnistyles().theme;
 	const unloadSong = useSetAtom(unloadSongAtom);
 	const hasFailed = usePlaybackStatus(song.id) === "failed";
 	const accent = useMemo(() => getAccentColor(song, isDark), [song, isDark]);
 
 	return (
-		<View style={styles.card(accent)}>
+		<View style={styles.card(blendColors(accent, colors.raised, TINT_OPACITY))}>
 			<Pressable
 				aria-label={t("player.openSong", { title: song.title })}
 				onPress={() => router.push(`/songs/${song.id}`)}
@@ -85,13 +85,13 @@ function ProgressLine({ song, color }: { song: PlayableSong; color: string }) {
 }
 
 const styles = StyleSheet.create((theme) => ({
-	card: (accent: string) => ({
+	card: (backgroundColor: string) => ({
 		flexDirection: "row",
 		alignItems: "center",
 		margin: 6,
 		paddingRight: theme.spacing.xs,
 		borderRadius: theme.radius.card,
-		backgroundColor: blendColors(accent, theme.colors.raised, TINT_OPACITY),
+		backgroundColor,
 		boxShadow: `0 2px 12px ${theme.colors.shadow}`,
 	}),
 	song: {

@@ -3,7 +3,8 @@ import { useTranslation } from "react-i18next";
 import { View, type ViewProps } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 import { Icon } from "~/primitives/icon";
-import { PauseIcon, PlayIcon, RetryIcon } from "~/primitives/icons";
+import { PauseIcon, RetryIcon } from "~/primitives/icons";
+import { PlayIcon } from "~/primitives/play-icon";
 import { Pressable } from "~/primitives/pressable";
 import { Spinner } from "~/primitives/spinner";
 import {

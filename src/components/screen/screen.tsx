@@ -33,6 +33,8 @@ export type ScreenProps = HeaderProps & {
 	/** Stays above the keyboard or the safe area; usually an `ActionBar`. */
 	footer?: ReactNode;
 	offlineMessage?: string;
+	/** The title once the content, which has its own heading, scrolls. */
+	scrolledTitle?: string;
 	children: ReactNode;
 };
 
@@ -41,6 +43,7 @@ export function Screen({
 	palette,
 	footer,
 	offlineMessage,
+	scrolledTitle,
 	children,
 	...headerProps
 }: ScreenProps) {
@@ -90,7 +93,10 @@ export function Screen({
 				onLayout={({ nativeEvent }) => setTopInset(nativeEvent.layout.height)}
 			>
 				{isScrolled && <BarBlur target={blurTarget} />}
-				<Header {...headerProps} />
+				<Header
+					title={isScrolled ? scrolledTitle : undefined}
+					{...headerProps}
+				/>
 				<OfflineBanner message={offlineMessage} />
 			</View>
 			{hasFooter && (

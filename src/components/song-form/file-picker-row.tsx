@@ -46,7 +46,11 @@ export function FilePickerRow({ removal, errorMessage, ...props }: Props) {
 							</View>
 						)}
 						<View style={styles.texts}>
-							<Text variant="label" numberOfLines={hasFile ? 2 : undefined}>
+							<Text
+								variant="label"
+								numberOfLines={hasFile ? 1 : undefined}
+								ellipsizeMode="middle"
+							>
 								{props.title}
 							</Text>
 							<Text variant="secondary" color="secondary">

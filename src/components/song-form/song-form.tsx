@@ -11,7 +11,7 @@ import { useFormSubmission } from "~/components/form/use-form-submission";
 import { SectionTitle } from "~/components/section-title";
 import { getGenreOptions } from "~/components/song/genre-options";
 import { Text } from "~/primitives/text";
-import { getSongPalette } from "~/theme/palettes";
+import { brandPalette, getSongPalette } from "~/theme/palettes";
 import { AudioField } from "./audio-field";
 import { BudgetFields } from "./budget-fields";
 import { CoverField } from "./cover-field";
@@ -85,7 +85,7 @@ export function SongForm({ song, currency, save, onSaved, ...texts }: Props) {
 		<FormProvider {...form}>
 			<FormScreen
 				title={texts.title}
-				palette={song && getSongPalette(song)}
+				palette={song ? getSongPalette(song) : brandPalette}
 				submission={submission}
 				submitLabel={getSubmitLabel()}
 				footerNote={hasNewAudio ? t("songs.upload.rights") : undefined}
@@ -125,7 +125,6 @@ export function SongForm({ song, currency, save, onSaved, ...texts }: Props) {
 						/>
 					)}
 				/>
-				<SectionTitle title={t("songs.form.budgetSection")} />
 				<BudgetFields
 					currency={currency}
 					usedCents={song && song.paidCents + song.committedCents}

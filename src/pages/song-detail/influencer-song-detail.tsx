@@ -19,6 +19,7 @@ export function InfluencerSongDetail({ songId }: { songId: string }) {
 	const song = getQueryFallback(query) ? undefined : query.data;
 	return (
 		<Screen
+			scrolledTitle={song?.title}
 			palette={song && getSongPalette(song)}
 			headerActions={song && <HeaderActions song={song} />}
 			footer={song && <OfferBar song={song} />}

@@ -24,7 +24,7 @@ import { BudgetCard } from "./budget-card";
 import { OwnerMenuButton } from "./owner-menu-button";
 import {
 	getDefaultGroup,
-	groupStatuses,
+	groupFilters,
 	REQUEST_GROUPS,
 	type RequestGroup,
 } from "./request-groups";
@@ -44,7 +44,7 @@ export function OwnerSongDetail({ songId }: { songId: string }) {
 	const requestsQuery = useInfiniteQuery(
 		getRequestsQuery({
 			songId,
-			status: groupStatuses[group],
+			...groupFilters[group],
 			sort: group === "new" ? offerSort : "recent",
 		}),
 	);
@@ -97,6 +97,7 @@ export function OwnerSongDetail({ songId }: { songId: string }) {
 
 	return (
 		<Screen
+			scrolledTitle={song?.title}
 			palette={song && getSongPalette(song)}
 			headerActions={song && <OwnerMenuButton song={song} />}
 		>
