@@ -40,6 +40,8 @@ describe("POST /auth/signup", () => {
 			photoId: null,
 			photoUrl: null,
 			socialAccounts: [],
+			mailEnabled: true,
+			userStatistics: expect.objectContaining({ isNew: true }),
 			paymentStatus: "none",
 			status: "active",
 			termsAcceptedAt: expect.any(String),
