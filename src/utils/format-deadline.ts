@@ -15,7 +15,6 @@ export function formatDayCount(dayCount: number): string {
 	return t("requests.days", { count: dayCount });
 }
 
-/** Rounds down, so that it never promises more time than is left. */
 function formatTimeLeft(hourCount: number): string {
 	if (hourCount < 1) return t("requests.deadline.minutesLeft");
 	if (hourCount < 2 * HOURS_PER_DAY) {
@@ -31,6 +30,7 @@ export function formatDeadline(deadlineAt: string, now = new Date()): string {
 	if (new Date(deadlineAt) <= now) {
 		return t("requests.deadline.passed", { date });
 	}
+	// Rounding makes a deadline that was set a moment ago read "7 days", not "6".
 	const hourCount = differenceInHours(deadlineAt, now, {
 		roundingMethod: "round",
 	});

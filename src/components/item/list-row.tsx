@@ -8,6 +8,8 @@ type Props = {
 	/** Undefined renders the row's skeleton. */
 	title: string | undefined;
 	subtitle?: string;
+	/** Shown under the subtitle. */
+	children?: ReactNode;
 	leading?: ReactNode;
 	trailing?: ReactNode;
 	onPress?: () => void;
@@ -19,6 +21,7 @@ type Props = {
 export function ListRow({
 	title,
 	subtitle,
+	children,
 	leading,
 	trailing,
 	onPress,
@@ -43,6 +46,7 @@ export function ListRow({
 						{subtitle}
 					</TextOrSkeleton>
 				)}
+				{children}
 			</View>
 			{trailing && <View style={styles.trailing}>{trailing}</View>}
 		</>

@@ -4,19 +4,20 @@ import { StyleSheet } from "react-native-unistyles";
 import type { PromotionRequest } from "~/api/request";
 import { Notice } from "~/components/notice";
 import { openReport } from "~/components/safety/open-report";
+import { useRole } from "~/hooks/role";
 import { Button } from "~/primitives/button";
 import { WarningIcon } from "~/primitives/icons";
 import { formatMoney } from "~/utils/format-number";
 import { AddBudgetButton } from "./add-budget-button";
 import { getReportSubject } from "./report-subject";
-import { getOtherParty, useViewerParty } from "./request-parties";
+import { getOtherParty } from "./request-parties";
 
 type Props = { request: PromotionRequest };
 
 /** Explains that a declined proof cannot be resubmitted within the remaining budget. */
 export function BudgetShortfallNotice({ request }: Props) {
 	const { t } = useTranslation();
-	const viewer = useViewerParty();
+	const viewer = useRole();
 	const isRequested =
 		viewer === "influencer" && request.lastEventType === "budget_needed";
 	return (

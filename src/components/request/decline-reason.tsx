@@ -1,12 +1,12 @@
 import { useTranslation } from "react-i18next";
 import type { PromotionRequest } from "~/api/request";
 import { Notice } from "~/components/notice";
+import { useRole } from "~/hooks/role";
 import { InfoIcon } from "~/primitives/icons";
-import { useViewerParty } from "./request-parties";
 
 export function DeclineReason({ request }: { request: PromotionRequest }) {
 	const { t } = useTranslation();
-	const viewer = useViewerParty();
+	const viewer = useRole();
 	if (!request.declineReason) return null;
 	return (
 		<Notice

@@ -2,6 +2,7 @@ import { t } from "i18next";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 import type { ProofLink } from "~/api/request";
+import { IconTile } from "~/components/item/icon-tile";
 import { platformIcons } from "~/components/social/platforms";
 import { Icon, type IconSource } from "~/primitives/icon";
 import { ExternalIcon, InfoIcon, WarningIcon } from "~/primitives/icons";
@@ -49,9 +50,7 @@ export function ProofLinkRow({ link, showsChecks = false }: Props) {
 			style={styles.link}
 		>
 			<View style={styles.row}>
-				<View style={styles.tile}>
-					<Icon source={platformIcons[link.platform]} />
-				</View>
+				<IconTile icon={platformIcons[link.platform]} />
 				<View style={styles.texts}>
 					<Text variant="label" numberOfLines={2}>
 						{label}
@@ -74,25 +73,16 @@ export function ProofLinkRow({ link, showsChecks = false }: Props) {
 	);
 }
 
-const TILE_SIZE = 44;
 const TILE_GAP = 14;
 
 const styles = StyleSheet.create((theme) => ({
 	link: { gap: theme.spacing.xs, paddingVertical: theme.spacing.sm },
 	row: { flexDirection: "row", alignItems: "center", gap: TILE_GAP },
-	tile: {
-		width: TILE_SIZE,
-		height: TILE_SIZE,
-		alignItems: "center",
-		justifyContent: "center",
-		borderRadius: theme.radius.control,
-		backgroundColor: theme.colors.surface,
-	},
 	texts: { flex: 1 },
 	check: {
 		flexDirection: "row",
 		alignItems: "center",
 		gap: 6,
-		paddingLeft: TILE_SIZE + TILE_GAP,
+		paddingLeft: theme.sizes.touchTarget + TILE_GAP,
 	},
 }));

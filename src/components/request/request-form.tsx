@@ -10,11 +10,12 @@ import {
 } from "~/api/request";
 import { FormScreen } from "~/components/form/form-screen";
 import { useFormSubmission } from "~/components/form/use-form-submission";
+import { useRole } from "~/hooks/role";
 import { showSuccessToast } from "~/primitives/toast";
 import { getSongPalette } from "~/theme/palettes";
 import { formatMoney } from "~/utils/format-number";
 import { goBack } from "~/utils/navigation";
-import { getOtherParty, useViewerParty } from "./request-parties";
+import { getOtherParty } from "./request-parties";
 import { SongSummary } from "./song-summary";
 
 type Props<Values extends FieldValues> = {
@@ -46,7 +47,7 @@ export function RequestForm<Values extends FieldValues>({
 }: Props<Values>) {
 	const { t } = useTranslation();
 	const queryClient = useQueryClient();
-	const viewer = useViewerParty();
+	const viewer = useRole();
 	const [isSaved, setIsSaved] = useState(false);
 	const submission = useFormSubmission(form, {
 		fieldNames,

@@ -1,12 +1,8 @@
 import type { PromotionRequest } from "~/api/request";
-import { useSession } from "~/state/session";
+import type { Session } from "~/state/session";
 
-export type RequestParty = "owner" | "influencer";
-
-/** Returns the signed-in user's side in each of their requests. */
-export function useViewerParty(): RequestParty {
-	return useSession()?.role === "owner" ? "owner" : "influencer";
-}
+/** A user's role is their side in each of their requests. */
+export type RequestParty = Session["role"];
 
 export function getOtherParty(request: PromotionRequest, viewer: RequestParty) {
 	return viewer === "owner" ? request.influencer : request.owner;

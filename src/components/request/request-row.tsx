@@ -1,17 +1,23 @@
 import { router } from "expo-router";
-import { useTranslation } from "react-i18next";
+import { t } from "i18next";
+import { useWindowDimensions, View } from "react-native";
+import { StyleSheet } from "react-native-unistyles";
 import type { PromotionRequest } from "~/api/request";
 import { Avatar } from "~/components/image/avatar";
 import { Cover } from "~/components/image/cover";
 import { ListRow } from "~/components/item/list-row";
+import { useRole } from "~/hooks/role";
 import { Text } from "~/primitives/text";
-import { formatMoney } from "~/utils/format-number";
-import { type RequestParty, useViewerParty } from "./request-parties";
+import { formatCompactCount, formatMoney } from "~/utils/format-number";
+import type { RequestParty } from "./request-parties";
 import {
 	formatRequestStatus,
 	RequestStatusBadge,
 } from "./request-status-badge";
-import { formatAudience, formatRequestSummary } from "./request-summary";
+import { formatRequestSummary } from "./request-summary";
+
+/** Below this width, in unscaled points, the amount goes under the title. */
+const SIDE_BY_SIDE_MINIMUM_WIDTH = 300;
 
 type Props = {
 	/** Undefined renders a skeleton. */
@@ -20,24 +26,44 @@ type Props = {
 	subject: "song" | "influencer" | "both";
 };
 
+type RowTexts = { title: string; subtitle: string; detail?: string };
+
 function getRowTexts(
 	request: PromotionRequest,
 	subject: Props["subject"],
 	viewer: RequestParty,
-) {
+): RowTexts {
 	const summary = formatRequestSummary(request, viewer);
-	const { song, influencer } = request;
-	if (subject === "song") return { title: song.title, details: [summary] };
+	if (subject === "song")
+		return { title: request.song.title, subtitle: summary };
+	const { fullName: title, largestSocialAccount } = request.influencer;
+	const account = request.status === "offered" ? largestSocialAccount : null;
+	const followers =
+		account &&
+		t("requests.summary.followers", {
+			followers: formatCompactCount(account.followers),
+		});
+	const joinTexts = (...texts: (string | null)[]) =>
+		texts.filter(Boolean).join(t("requests.separator"));
 	if (subject === "both") {
-		return { title: influencer.fullName, details: [song.title, summary] };
+		return {
+			title,
+			subtitle: joinTexts(request.song.title, followers),
+			detail: summary,
+		};
 	}
-	const audience = request.status === "offered" && formatAudience(request);
-	return { title: influencer.fullName, details: [audience || summary] };
+	return {
+		title,
+		subtitle: account
+			? joinTexts(t(`profile.platforms.${account.platform}`), followers)
+			: summary,
+	};
 }
 
 export function RequestRow({ request, subject }: Props) {
-	const { t } = useTranslation();
-	const viewer = useViewerParty();
+	const viewer = useRole();
+	const { width, fontScale } = useWindowDimensions();
+	const isStacked = width / fontScale < SIDE_BY_SIDE_MINIMUM_WIDTH;
 	const leading =
 		subject === "influencer" ? (
 			<Avatar user={request?.influencer} />
@@ -46,23 +72,36 @@ export function RequestRow({ request, subject }: Props) {
 		);
 	if (!request) return <ListRow title={undefined} leading={leading} />;
 
-	const { title, details } = getRowTexts(request, subject, viewer);
+	const { title, subtitle, detail } = getRowTexts(request, subject, viewer);
 	const amount = formatMoney(request.amountCents, request.currency);
+	const amountAndStatus = (
+		<>
+			<Text variant="label">{amount}</Text>
+			<RequestStatusBadge request={request} />
+		</>
+	);
 	return (
 		<ListRow
 			title={title}
-			subtitle={details.join(t("requests.separator"))}
-			label={[title, amount, formatRequestStatus(request), ...details].join(
-				", ",
-			)}
+			subtitle={subtitle}
+			label={[title, amount, formatRequestStatus(request), subtitle, detail]
+				.filter(Boolean)
+				.join(", ")}
 			leading={leading}
-			trailing={
-				<>
-					<Text variant="label">{amount}</Text>
-					<RequestStatusBadge request={request} />
-				</>
-			}
+			trailing={!isStacked && amountAndStatus}
 			onPress={() => router.push(`/requests/${request.id}`)}
-		/>
+		>
+			{detail && <Text variant="secondary">{detail}</Text>}
+			{isStacked && <View style={styles.stack}>{amountAndStatus}</View>}
+		</ListRow>
 	);
 }
+
+const styles = StyleSheet.create((theme) => ({
+	stack: {
+		flexDirection: "row",
+		flexWrap: "wrap",
+		alignItems: "center",
+		columnGap: theme.spacing.sm,
+	},
+}));

@@ -1,6 +1,5 @@
 import { t } from "i18next";
 import type { PromotionRequest } from "~/api/request";
-import { formatCompactCount } from "~/utils/format-number";
 import { formatTimeAgo, formatWeekdayDate } from "~/utils/format-time";
 import type { RequestParty } from "./request-parties";
 
@@ -48,16 +47,4 @@ export function formatRequestSummary(
 	return request.status === "accepted"
 		? t("requests.summary.postDue", { date })
 		: formatLastActivity(request);
-}
-
-/** Returns, for example, "TikTok · 184K followers". */
-export function formatAudience({
-	influencer,
-}: PromotionRequest): string | undefined {
-	const account = influencer.largestSocialAccount;
-	if (!account) return undefined;
-	return t("requests.summary.followers", {
-		platform: t(`profile.platforms.${account.platform}`),
-		followers: formatCompactCount(account.followers),
-	});
 }

@@ -38,7 +38,11 @@ export function SongSummary({ song, subtitle, amount }: Props) {
 					</TextOrSkeleton>
 				</View>
 			</View>
-			{amount && <Text variant="heading">{amount}</Text>}
+			{amount && (
+				<Text variant="heading" numberOfLines={1} adjustsFontSizeToFit>
+					{amount}
+				</Text>
+			)}
 		</View>
 	);
 }

@@ -74,6 +74,9 @@ function CounterForm({ request }: { request: PromotionRequest }) {
 				name="amount"
 				currency={currency}
 				label={t("requests.counter.label")}
+				hint={t("requests.counter.hint", {
+					amount: formatMoney(request.amountCents, currency),
+				})}
 			/>
 			<OverBudgetWarning
 				amountCents={amountCents}

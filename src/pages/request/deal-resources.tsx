@@ -5,9 +5,9 @@ import { Share } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 import type { RequestDetail } from "~/api/request";
 import { MenuRow, type MenuRowProps } from "~/components/item/menu-row";
-import { useViewerParty } from "~/components/request/request-parties";
 import { useDevice } from "~/device/context";
 import { useIsOffline } from "~/hooks/offline";
+import { useRole } from "~/hooks/role";
 import { Card } from "~/primitives/card";
 import {
 	CopyIcon,
@@ -35,7 +35,7 @@ export function DealResources({ request }: { request: RequestDetail }) {
 function usePostRows({ song, audioUrl }: RequestDetail): MenuRowProps[] {
 	const { t } = useTranslation();
 	const device = useDevice();
-	const viewer = useViewerParty();
+	const viewer = useRole();
 	const isOffline = useIsOffline();
 	const download = useMutation({
 		mutationFn: (url: string) =>
@@ -76,7 +76,7 @@ function usePostRows({ song, audioUrl }: RequestDetail): MenuRowProps[] {
 
 function useLicenseRows(request: RequestDetail): MenuRowProps[] {
 	const { t } = useTranslation();
-	const viewer = useViewerParty();
+	const viewer = useRole();
 	const { licenseUrl } = request;
 	if (!licenseUrl) return [];
 

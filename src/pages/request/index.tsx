@@ -1,12 +1,10 @@
 import { useTranslation } from "react-i18next";
 import type { PromotionRequest } from "~/api/request";
-import {
-	type RequestParty,
-	useViewerParty,
-} from "~/components/request/request-parties";
+import type { RequestParty } from "~/components/request/request-parties";
 import { useRouteRequest } from "~/components/request/use-route-request";
 import { QueryScrollView } from "~/components/screen/query-scroll-view";
 import { Screen } from "~/components/screen/screen";
+import { useRole } from "~/hooks/role";
 import { getSongPalette } from "~/theme/palettes";
 import { getActionLayout } from "./actions/action-layout";
 import { RequestActionBar } from "./actions/request-action-bar";
@@ -33,7 +31,7 @@ function getBodyName(
 /** One address for a request, so that a notification always opens its current step. */
 export function RequestPage() {
 	const { t } = useTranslation();
-	const viewer = useViewerParty();
+	const viewer = useRole();
 	const { query, request, detail } = useRouteRequest();
 	const bodyName = getBodyName(request, viewer);
 	const Body = BODIES[bodyName];
@@ -48,7 +46,11 @@ export function RequestPage() {
 		>
 			<QueryScrollView query={query}>
 				{request ? (
-					<Body request={request} detail={detail} />
+					<Body
+						request={request}
+						detail={detail}
+						isDetailLoading={!detail && query.isFetching}
+					/>
 				) : (
 					<OverviewSkeleton />
 				)}

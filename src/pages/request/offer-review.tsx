@@ -15,7 +15,8 @@ import { RequestNotices } from "./notices/request-notices";
 import { PartyHeader } from "./party-header";
 import { Timeline } from "./timeline/timeline";
 
-export function OfferReview({ request, detail }: BodyProps) {
+export function OfferReview(props: BodyProps) {
+	const { request, detail, isDetailLoading } = props;
 	const { t } = useTranslation();
 	const { largestSocialAccount } = request.influencer;
 	const accounts =
@@ -25,11 +26,8 @@ export function OfferReview({ request, detail }: BodyProps) {
 		<>
 			<RequestNotices request={request} />
 			<PartyHeader isProminent request={request} />
-			{detail?.influencerBio !== null && (
-				<TextOrSkeleton skeletonWidth="90%">
-					{detail?.influencerBio}
-				</TextOrSkeleton>
-			)}
+			{isDetailLoading && <TextOrSkeleton skeletonWidth="90%" />}
+			{detail?.influencerBio && <Text>{detail.influencerBio}</Text>}
 			<SocialAccountList accounts={accounts} />
 			{accounts.length === 0 && (
 				<Text variant="secondary" color="secondary">
@@ -50,7 +48,7 @@ export function OfferReview({ request, detail }: BodyProps) {
 			</Card>
 			<ExtraActions request={request} />
 			<AcceptanceTerms request={request} />
-			<Timeline hasTitle request={request} detail={detail} />
+			<Timeline hasTitle {...props} />
 		</>
 	);
 }

@@ -5,6 +5,7 @@ import { StyleSheet } from "react-native-unistyles";
 import type { PromotionRequest } from "~/api/request";
 import { Cover } from "~/components/image/cover";
 import { RequestStatusBadge } from "~/components/request/request-status-badge";
+import { useRole } from "~/hooks/role";
 import { Pressable } from "~/primitives/pressable";
 import { TextOrSkeleton } from "~/primitives/skeleton";
 import { Text } from "~/primitives/text";
@@ -19,6 +20,7 @@ type Props = {
 
 export function OverviewHeader({ request }: Props) {
 	const { t } = useTranslation();
+	const viewer = useRole();
 	const song = request?.song;
 	const cover = <Cover song={song} size={COVER_SIZE} />;
 	return (
@@ -43,11 +45,13 @@ export function OverviewHeader({ request }: Props) {
 					numberOfLines={2}
 					skeletonWidth="40%"
 				>
-					{song?.artist}
+					{request && viewer === "owner"
+						? t("requests.parties.with", { name: request.influencer.fullName })
+						: song?.artist}
 				</TextOrSkeleton>
 				{request && (
 					<View style={styles.amount}>
-						<Text variant="heading">
+						<Text variant="heading" numberOfLines={1} adjustsFontSizeToFit>
 							{formatMoney(request.amountCents, request.currency)}
 						</Text>
 						<RequestStatusBadge request={request} />

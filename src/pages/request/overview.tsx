@@ -3,8 +3,8 @@ import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 import { ContentRequirementsCard } from "~/components/content-requirements-card";
 import { CostCard } from "~/components/request/cost-card";
-import { useViewerParty } from "~/components/request/request-parties";
 import { SectionTitle } from "~/components/section-title";
+import { useRole } from "~/hooks/role";
 import { Card } from "~/primitives/card";
 import { ExtraActions } from "./actions/extra-actions";
 import type { BodyProps } from "./body-props";
@@ -15,15 +15,18 @@ import { PartyHeader } from "./party-header";
 import { ProofLinks } from "./proof-links";
 import { Timeline, TimelineSkeleton } from "./timeline/timeline";
 
-export function Overview({ request, detail }: BodyProps) {
+const APPROVED_STATUSES = ["approved", "payment_failed"];
+
+export function Overview(props: BodyProps) {
+	const { request, detail } = props;
 	const { t } = useTranslation();
-	const isOwner = useViewerParty() === "owner";
+	const isOwner = useRole() === "owner";
 	return (
 		<>
 			<OverviewHeader request={request} />
 			<RequestNotices request={request} />
 			<ExtraActions request={request} />
-			<Timeline request={request} detail={detail} />
+			<Timeline {...props} />
 			{request.proofLinks.length > 0 && (
 				<>
 					<SectionTitle title={t("requests.links.title")} />
@@ -38,7 +41,7 @@ export function Overview({ request, detail }: BodyProps) {
 					)}
 				/>
 			)}
-			{request.isOpen && (
+			{request.isOpen && !APPROVED_STATUSES.includes(request.status) && (
 				<ContentRequirementsCard
 					requirements={request.contentRequirements}
 					ownerName={isOwner ? undefined : request.owner.fullName}

@@ -4,11 +4,9 @@ import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 import type { PromotionRequest } from "~/api/request";
 import { Avatar } from "~/components/image/avatar";
-import {
-	getOtherParty,
-	useViewerParty,
-} from "~/components/request/request-parties";
+import { getOtherParty } from "~/components/request/request-parties";
 import { formatUserStatistics } from "~/components/user-statistics";
+import { useRole } from "~/hooks/role";
 import { Icon } from "~/primitives/icon";
 import { ForwardIcon, SuccessIcon } from "~/primitives/icons";
 import { Pressable } from "~/primitives/pressable";
@@ -19,7 +17,7 @@ type Props = { request: PromotionRequest; isProminent?: boolean };
 /** The other side of a request, with their track record. Opens their profile. */
 export function PartyHeader({ request, isProminent = false }: Props) {
 	const { t } = useTranslation();
-	const viewer = useViewerParty();
+	const viewer = useRole();
 	const user = getOtherParty(request, viewer);
 	const showsPaymentReady =
 		viewer === "influencer" && request.isOpen && request.owner.paymentReady;

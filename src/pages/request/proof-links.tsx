@@ -7,7 +7,7 @@ import { Divider } from "~/primitives/divider";
 import { Text } from "~/primitives/text";
 import type { BodyProps } from "./body-props";
 
-type Props = BodyProps & { showsChecks?: boolean };
+type Props = Pick<BodyProps, "request" | "detail"> & { showsChecks?: boolean };
 
 /** The links and the note of the latest proof. */
 export function ProofLinks({ request, detail, showsChecks }: Props) {

@@ -1,10 +1,12 @@
 import { useTranslation } from "react-i18next";
 import { ContentRequirementsCard } from "~/components/content-requirements-card";
+import { Notice } from "~/components/notice";
 import { FeeBreakdown } from "~/components/request/fee-breakdown";
 import { formatLastActivity } from "~/components/request/request-summary";
 import { SongSummary } from "~/components/request/song-summary";
 import { Card } from "~/primitives/card";
 import { Divider } from "~/primitives/divider";
+import { ClockIcon } from "~/primitives/icons";
 import { Text } from "~/primitives/text";
 import { formatMoney } from "~/utils/format-number";
 import type { BodyProps } from "./body-props";
@@ -14,8 +16,10 @@ import { ProofLinks } from "./proof-links";
 import { Timeline } from "./timeline/timeline";
 import { formatCurrentDetails } from "./timeline/timeline-entries";
 
-export function ProofReview({ request, detail }: BodyProps) {
+export function ProofReview(props: BodyProps) {
+	const { request, detail } = props;
 	const { t } = useTranslation();
+	const [deadline, consequence] = formatCurrentDetails(request);
 	return (
 		<>
 			<RequestNotices request={request} />
@@ -30,13 +34,12 @@ export function ProofReview({ request, detail }: BodyProps) {
 				/>
 				<Divider />
 				<FeeBreakdown fees={request} currency={request.currency} />
-				<Divider />
-				<Text variant="secondary" color="secondary">
-					{formatCurrentDetails(request).join("\n")}
-				</Text>
 			</Card>
+			{deadline && (
+				<Notice icon={ClockIcon} title={deadline} message={consequence} />
+			)}
 			<ContentRequirementsCard requirements={request.contentRequirements} />
-			<Timeline hasTitle request={request} detail={detail} />
+			<Timeline hasTitle {...props} />
 		</>
 	);
 }

@@ -33,6 +33,7 @@ export function getActionLayout(request: PromotionRequest) {
 		primary: advancing ?? ending,
 		secondary: advancing && ending,
 		extra,
-		isPrimaryEnding: advancing === undefined,
+		/** False while the viewer only waits, and can merely revise or withdraw. */
+		hasNextStep: advancing !== undefined && advancing !== "revise",
 	};
 }

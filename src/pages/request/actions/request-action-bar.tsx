@@ -4,7 +4,7 @@ import { ActionButton } from "./action-button";
 import { getActionLayout } from "./action-layout";
 
 export function RequestActionBar({ request }: { request: PromotionRequest }) {
-	const { primary, secondary, isPrimaryEnding } = getActionLayout(request);
+	const { primary, secondary, hasNextStep } = getActionLayout(request);
 	return (
 		<ActionBar
 			primary={
@@ -13,7 +13,7 @@ export function RequestActionBar({ request }: { request: PromotionRequest }) {
 						key={primary}
 						request={request}
 						action={primary}
-						variant={isPrimaryEnding ? "outlined" : "filled"}
+						variant={hasNextStep ? "filled" : "outlined"}
 					/>
 				)
 			}

@@ -60,6 +60,9 @@ export function useRequestAction(
 		mutate(async () => {
 			await commitRequestWrite(queryClient, write());
 			showSuccessToast(successMessage);
+			if (action === "accept" && !request.owner.paymentReady) {
+				router.push("/payment-setup");
+			}
 		});
 	}
 

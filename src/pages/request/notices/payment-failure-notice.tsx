@@ -2,11 +2,9 @@ import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
 import type { PromotionRequest } from "~/api/request";
 import { Notice } from "~/components/notice";
-import {
-	getOtherParty,
-	useViewerParty,
-} from "~/components/request/request-parties";
+import { getOtherParty } from "~/components/request/request-parties";
 import { WriteButton } from "~/components/write-button";
+import { useRole } from "~/hooks/role";
 import { CardIcon } from "~/primitives/icons";
 
 type FailureReason = NonNullable<PromotionRequest["paymentFailureReason"]>;
@@ -25,7 +23,7 @@ export function PaymentFailureNotice({
 	request: PromotionRequest;
 }) {
 	const { t } = useTranslation();
-	const viewer = useViewerParty();
+	const viewer = useRole();
 	const reason = request.paymentFailureReason ?? "provider_unavailable";
 	const name = getOtherParty(request, viewer).fullName;
 	const key =

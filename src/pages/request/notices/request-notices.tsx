@@ -5,10 +5,8 @@ import { Notice } from "~/components/notice";
 import { PaymentSetupBanner } from "~/components/payment-setup-banner";
 import { AddBudgetButton } from "~/components/request/add-budget-button";
 import { BudgetShortfallNotice } from "~/components/request/budget-shortfall-notice";
-import {
-	getOtherParty,
-	useViewerParty,
-} from "~/components/request/request-parties";
+import { getOtherParty } from "~/components/request/request-parties";
+import { useRole } from "~/hooks/role";
 import {
 	CardIcon,
 	ClockIcon,
@@ -22,7 +20,7 @@ import { PaymentFailureNotice } from "./payment-failure-notice";
 /** Says what holds up an open request, and why an action is disabled. */
 export function RequestNotices({ request }: { request: PromotionRequest }) {
 	const { t } = useTranslation();
-	const viewer = useViewerParty();
+	const viewer = useRole();
 	const isOwner = viewer === "owner";
 	const { status, currency, counterAmountCents } = request;
 	const name = getOtherParty(request, viewer).fullName;

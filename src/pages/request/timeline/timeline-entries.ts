@@ -4,6 +4,7 @@ import {
 	getOtherParty,
 	type RequestParty,
 } from "~/components/request/request-parties";
+import type { Tone } from "~/theme/themes";
 import {
 	formatDayCount,
 	formatDeadline,
@@ -15,6 +16,7 @@ import { formatDateTime } from "~/utils/format-time";
 export type TimelineEntry = {
 	key: string;
 	state: "done" | "current" | "upcoming";
+	tone: Tone;
 	title: string;
 	details: string[];
 	/** What a user wrote at this step. */
@@ -28,7 +30,17 @@ type Step =
 	| "review"
 	| "answerDecline"
 	| "decideDispute"
+	| "fixPayment"
 	| "pay";
+
+const EVENT_TONES: Partial<Record<PromotionRequest["lastEventType"], Tone>> = {
+	delivery_overdue: "warning",
+	review_overdue: "warning",
+	proof_declined: "error",
+	payment_failed: "error",
+	payment_overdue: "error",
+	payout_sent: "success",
+};
 
 export function getPastEntries(
 	request: RequestDetail,
@@ -43,6 +55,7 @@ export function getPastEntries(
 		return {
 			key: String(event.id),
 			state: "done",
+			tone: EVENT_TONES[event.type] ?? "neutral",
 			title: t(`requests.timeline.events.${event.type}`, {
 				context: subject === viewer ? "own" : undefined,
 				name,
@@ -72,13 +85,14 @@ function getRemainingSteps(request: PromotionRequest): Step[] {
 		case "declined":
 			return [request.isDisputed ? "decideDispute" : "answerDecline"];
 		default:
-			return ["pay"];
+			return request.waitingOn === "owner" ? ["fixPayment", "pay"] : ["pay"];
 	}
 }
 
 function getConsequence(request: PromotionRequest) {
 	if (request.status === "offered") return "expires";
 	if (request.status === "declined") return "closes";
+	if (request.status === "payment_failed") return "blocksDeals";
 	if (request.status !== "proof_submitted") return undefined;
 	return request.isAutoApprovable ? "autoApproves" : "escalates";
 }
@@ -121,6 +135,7 @@ export function getRemainingEntries(
 	return getRemainingSteps(request).map((step, index) => ({
 		key: step,
 		state: index === 0 ? "current" : "upcoming",
+		tone: "info",
 		title: t(`requests.timeline.steps.${viewer}.${step}`, {
 			name: getOtherParty(request, viewer).fullName,
 			amount: formatMoney(counterAmountCents ?? request.amountCents, currency),

@@ -3,6 +3,7 @@ import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 import { TextOrSkeleton } from "~/primitives/skeleton";
 import { Text } from "~/primitives/text";
+import type { Tone } from "~/theme/themes";
 import type { TimelineEntry } from "./timeline-entries";
 
 type Props = {
@@ -13,7 +14,8 @@ type Props = {
 
 export function TimelineRow({ entry, isLast }: Props) {
 	const { t } = useTranslation();
-	styles.useVariants({ state: entry?.state ?? "upcoming", isLast });
+	const state = entry?.state ?? "upcoming";
+	styles.useVariants({ state, isLast });
 	const quote = entry?.quote && t("requests.quote", { text: entry.quote });
 	const label =
 		entry &&
@@ -33,14 +35,16 @@ export function TimelineRow({ entry, isLast }: Props) {
 		>
 			<View style={styles.rail}>
 				<View style={styles.halo}>
-					<View style={styles.dot} />
+					<View
+						style={styles.dot(entry?.tone ?? "neutral", state !== "upcoming")}
+					/>
 				</View>
 				{!isLast && <View style={styles.line} />}
 			</View>
 			<View style={styles.texts}>
 				<TextOrSkeleton
 					variant="label"
-					color={entry?.state === "upcoming" ? "secondary" : "neutral"}
+					color={state === "upcoming" ? "secondary" : "neutral"}
 				>
 					{entry?.title}
 				</TextOrSkeleton>
@@ -76,18 +80,14 @@ const styles = StyleSheet.create((theme) => ({
 			},
 		},
 	},
-	dot: {
+	dot: (tone: Tone, isFilled: boolean) => ({
 		width: DOT_SIZE,
 		height: DOT_SIZE,
 		borderRadius: theme.radius.round,
-		variants: {
-			state: {
-				done: { backgroundColor: theme.colors.text },
-				current: { backgroundColor: theme.colors.tone.info },
-				upcoming: { borderWidth: 2, borderColor: theme.colors.border },
-			},
-		},
-	},
+		borderWidth: isFilled ? 0 : 2,
+		borderColor: theme.colors.border,
+		backgroundColor: isFilled ? theme.colors.tone[tone] : "transparent",
+	}),
 	line: {
 		flex: 1,
 		width: 2,

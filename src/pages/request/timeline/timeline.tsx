@@ -1,8 +1,8 @@
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { useViewerParty } from "~/components/request/request-parties";
 import { useDeadlines } from "~/components/request/use-deadlines";
 import { SectionTitle } from "~/components/section-title";
+import { useRole } from "~/hooks/role";
 import type { BodyProps } from "../body-props";
 import { getPastEntries, getRemainingEntries } from "./timeline-entries";
 import { TimelineRow } from "./timeline-row";
@@ -10,12 +10,18 @@ import { TimelineRow } from "./timeline-row";
 type Props = BodyProps & { hasTitle?: boolean };
 
 /** What has happened to a request, whose turn it is, and what comes next. */
-export function Timeline({ request, detail, hasTitle = false }: Props) {
+export function Timeline({
+	request,
+	detail,
+	isDetailLoading,
+	hasTitle = false,
+}: Props) {
 	const { t } = useTranslation();
-	const viewer = useViewerParty();
+	const viewer = useRole();
 	const deadlines = useDeadlines();
 	const entries = [
-		...(detail ? getPastEntries(detail, viewer) : [undefined]),
+		...(isDetailLoading ? [undefined] : []),
+		...(detail ? getPastEntries(detail, viewer) : []),
 		...getRemainingEntries(request, viewer, deadlines?.proofReviewHours),
 	];
 	return (
