@@ -1,15 +1,11 @@
-import {
-	and,
-	eq,
-	inArray,
-	isNotNull,
-	max,
-	or,
-	type SQL,
-	sql,
-} from "drizzle-orm";
+import { and, desc, eq, inArray, max, type SQL, sql } from "drizzle-orm";
+import { unionAll } from "drizzle-orm/pg-core";
 import type { Database } from "../database/database";
-import { findSearchIndex, matchesSearch } from "../search/search-condition";
+import {
+	findSearchIndex,
+	hasTrigrams,
+	matchesSearch,
+} from "../search/search-condition";
 import { users } from "../user/user.table";
 import { conversationMembers, conversations, messages } from "./chat.table";
 import {
@@ -22,7 +18,7 @@ import { getExcerpt } from "./excerpt";
 import type { MessageMatchResponse } from "./models/conversation.response";
 
 export const SCANNED_CONVERSATION_COUNT = 50;
-const SCANNED_MESSAGE_COUNT = 5000;
+export const SCANNED_MESSAGE_COUNT = 5000;
 
 type ListRange = {
 	userId: string;
@@ -66,19 +62,24 @@ export async function searchConversations(
 	return hits.length > 0 ? loadHits(database, search, range.userId, hits) : [];
 }
 
+/** Repeats the expression of users_name_search_index. */
 function matchesName(search: string): SQL {
 	return matchesSearch(sql`to_search_text(' ' || ${users.fullName})`, search);
+}
+
+/** The planner matches no index to `condition is true`. */
+function hideFromIndex(condition: SQL): SQL {
+	return sql`${condition} is true`;
 }
 
 function scanRecent(database: Database, search: string, range: ListRange) {
 	const isScanned = sql<boolean>`sum(${conversations.lastSequence})
 		over (order by ${sql.join(NEWEST_FIRST, sql`, `)} rows unbounded preceding)
 		<= ${SCANNED_MESSAGE_COUNT}`;
-	// "is true" hides the condition from the GIN index, leaving the primary key.
 	const newestMatch = sql`(
 		select ${messages.sequence} from ${messages}
 		where ${messages.conversationId} = ${conversations.id}
-			and ${matchesSearch(messages.searchText, search)} is true
+			and ${hideFromIndex(matchesSearch(messages.searchText, search))}
 		order by ${messages.sequence} desc limit 1
 	)`;
 	return database
@@ -103,11 +104,15 @@ function scanRecent(database: Database, search: string, range: ListRange) {
 		.execute(range);
 }
 
+// Names and messages are searched apart: joining them makes the planner, which
+// expects few matches, compare every conversation with every match.
 function searchIndex(
 	database: Database,
 	search: string,
 	range: ListRange,
 ): Promise<Hit[]> {
+	const { conversationId, lastMessageAt } = conversationMembers;
+	const textCondition = matchesSearch(messages.searchText, search);
 	const matches = database
 		.select({
 			conversationId: messages.conversationId,
@@ -117,29 +122,37 @@ function searchIndex(
 		.where(
 			and(
 				sql`array[${messages.senderId}, ${messages.recipientId}] @> array[${range.userId}::uuid]`,
-				matchesSearch(messages.searchText, search),
+				// A term without trigrams would make the planner scan the whole table.
+				hasTrigrams(search) ? textCondition : hideFromIndex(textCondition),
 			),
 		)
 		.groupBy(messages.conversationId)
 		.as("matches");
-	return database
+	const messageHits = database
+		.select({ conversationId, lastMessageAt, sequence: matches.sequence })
+		.from(matches)
+		.innerJoin(conversationMembers, eq(conversationId, matches.conversationId))
+		.where(isListedAfterCursor);
+	const nameHits = database
 		.select({
-			id: conversationMembers.conversationId,
-			sequence: matches.sequence,
+			conversationId,
+			lastMessageAt,
+			sequence: sql<number | null>`null::integer`.as("match_sequence"),
 		})
 		.from(conversationMembers)
 		.innerJoin(users, eq(users.id, conversationMembers.participantId))
-		.leftJoin(
-			matches,
-			eq(matches.conversationId, conversationMembers.conversationId),
-		)
-		.where(
-			and(
-				isListedAfterCursor,
-				or(isNotNull(matches.sequence), matchesName(search)),
-			),
-		)
+		.where(and(isListedAfterCursor, matchesName(search)))
 		.orderBy(...NEWEST_FIRST)
+		.limit(range.rowLimit);
+	const hits = unionAll(nameHits, messageHits).as("hits");
+	return database
+		.select({
+			id: hits.conversationId,
+			sequence: sql<number | null>`max(${hits.sequence})`,
+		})
+		.from(hits)
+		.groupBy(hits.conversationId, hits.lastMessageAt)
+		.orderBy(desc(hits.lastMessageAt), desc(hits.conversationId))
 		.limit(range.rowLimit)
 		.execute(range);
 }

@@ -22,6 +22,13 @@ export function findSearchIndex(searchText: SQLWrapper, search: string) {
 	return sql<number>`strpos(${searchText}, to_search_text(${term})) - ${offset}`;
 }
 
+/** Whether a trigram index can narrow `search`. It cannot for "%" or "投稿". */
+export function hasTrigrams(search: string): boolean {
+	return getSearchTerms(search).some((term) =>
+		/^ |[\p{L}\p{N}]{3}/u.test(term),
+	);
+}
+
 function getSearchTerms(search: string): string[] {
 	const words = search.normalize().split(/\s+/, MAXIMUM_WORD_COUNT);
 	// A word of under three characters has trigrams only as a word's prefix.

@@ -71,6 +71,10 @@ export const users = pgTable(
 			.on(sql`lower(${table.email})`)
 			.where(sql`${table.deletedAt} is null`),
 		index("users_photo_index").on(table.photoId),
+		index("users_name_search_index").using(
+			"gin",
+			sql`to_search_text(' ' || ${table.fullName}) gin_trgm_ops`,
+		),
 		index("users_suspended_index")
 			.on(table.id)
 			.where(sql`${table.status} = 'suspended'`),

@@ -1,0 +1,1 @@
+CREATE INDEX "users_name_search_index" ON "users" USING gin (to_search_text(' ' || "full_name") gin_trgm_ops);
