@@ -1,6 +1,6 @@
 import { HOUR_MS } from "../clock/durations";
 import type { RequestState } from "../request/transition/transition";
-import { canResubmit } from "../request/transition/transition-conditions";
+import { canDispute } from "../request/transition/transition-conditions";
 import type { MailFacts, MailText } from "./event-texts";
 
 /** A duration, because the recipient's time zone is unknown. Rounded down. */
@@ -40,7 +40,7 @@ export function getReminderText(
 		case "declined":
 			return [
 				"A declined request closes soon",
-				`You have ${timeLeft} to ${canResubmit(state) ? "send a new proof" : "dispute the decline"} for ${song}.`,
+				`You have ${timeLeft} to ${canDispute(state) ? "dispute the decline" : "send a new proof"} for ${song}.`,
 				"After that, the request closes unpaid.",
 			];
 		case "payment_failed":

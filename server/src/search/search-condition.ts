@@ -1,7 +1,9 @@
 import { type SQL, type SQLWrapper, sql } from "drizzle-orm";
 
 const MAXIMUM_WORD_COUNT = 8;
-const SHORT_LATIN_WORD = /^[\p{Script=Latin}\d]{1,2}$/u;
+// Scripts that have no spaces between words are matched anywhere, by a scan.
+const SHORT_WORD =
+	/^(?![\p{sc=Han}\p{sc=Hiragana}\p{sc=Katakana}\p{sc=Thai}])[\p{L}\p{N}]{1,2}$/u;
 
 /**
  * Matches rows that contain every word of `search`, ignoring case and accents.
@@ -32,5 +34,5 @@ export function hasTrigrams(search: string): boolean {
 function getSearchTerms(search: string): string[] {
 	const words = search.normalize().split(/\s+/, MAXIMUM_WORD_COUNT);
 	// A word of under three characters has trigrams only as a word's prefix.
-	return words.map((word) => (SHORT_LATIN_WORD.test(word) ? ` ${word}` : word));
+	return words.map((word) => (SHORT_WORD.test(word) ? ` ${word}` : word));
 }
