@@ -1,16 +1,16 @@
 import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
 import { usePaymentStatus } from "~/hooks/payment-status";
+import { useRole } from "~/hooks/role";
 import { BankIcon, CardIcon } from "~/primitives/icons";
-import { useSession } from "~/state/session";
 import { Notice } from "./notice";
 
 /** Renders nothing once the payment account is active. */
 export function PaymentSetupBanner() {
 	const { t } = useTranslation();
-	const role = useSession()?.role;
+	const role = useRole();
 	const status = usePaymentStatus();
-	if (!role || !status || status === "active") return null;
+	if (!status || status === "active") return null;
 	return (
 		<Notice
 			tone={status === "restricted" ? "error" : "warning"}

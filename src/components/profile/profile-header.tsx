@@ -34,10 +34,12 @@ export function ProfileHeader({ user, subtitle }: Props) {
 
 const styles = StyleSheet.create((theme) => ({
 	header: { gap: 12 },
+	// A name that does not fit beside the avatar moves under it.
 	identity: {
+		flexWrap: "wrap",
 		flexDirection: "row",
 		alignItems: "center",
 		gap: theme.spacing.md,
 	},
-	texts: { flex: 1, gap: 2 },
+	texts: { flexGrow: 1, maxWidth: "100%", gap: 2 },
 }));

@@ -1,6 +1,7 @@
 import { useQuery } from "@tanstack/react-query";
 import Constants from "expo-constants";
 import { useTranslation } from "react-i18next";
+import { View } from "react-native";
 import { currentUserQuery } from "~/api/user";
 import { PaymentSetupBanner } from "~/components/payment-setup-banner";
 import { Screen } from "~/components/screen/screen";
@@ -23,6 +24,7 @@ import {
 } from "~/primitives/icons";
 import { Text } from "~/primitives/text";
 import { generatePalette } from "~/theme/palettes";
+import { EmailRow } from "./email-row";
 import { ProfileSummary } from "./profile-summary";
 import { LinkRow, SettingsSection } from "./settings-section";
 import { SignOutRow } from "./sign-out-row";
@@ -61,6 +63,7 @@ export function MyProfilePage() {
 				</SettingsSection>
 				<SettingsSection title={t("profile.sections.preferences")}>
 					<ThemeRow />
+					<EmailRow user={user} />
 				</SettingsSection>
 				<SettingsSection title={t("profile.sections.account")}>
 					<LinkRow
@@ -100,19 +103,21 @@ export function MyProfilePage() {
 						isDestructive
 					/>
 				</SettingsSection>
-				{user && (
-					<Text variant="caption" color="secondary" align="center">
-						{t("profile.signedInAs", {
-							email: user.email,
-							mobile: user.mobile,
-						})}
-					</Text>
-				)}
-				{version && (
-					<Text variant="caption" color="secondary" align="center">
-						{t("profile.version", { version })}
-					</Text>
-				)}
+				<View>
+					{user && (
+						<Text variant="caption" color="secondary" align="center">
+							{t("profile.signedInAs", {
+								email: user.email,
+								mobile: user.mobile,
+							})}
+						</Text>
+					)}
+					{version && (
+						<Text variant="caption" color="secondary" align="center">
+							{t("profile.version", { version })}
+						</Text>
+					)}
+				</View>
 			</ScreenScrollView>
 		</Screen>
 	);

@@ -1,8 +1,9 @@
 import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
-import type { Schemas } from "~/api/client";
+import type { User } from "~/api/user";
 import { Notice } from "~/components/notice";
 import { ProfileHeader } from "~/components/profile/profile-header";
+import { TrackRecord } from "~/components/profile/track-record";
 import { SocialAccountList } from "~/components/social/social-account-list";
 import { useRole } from "~/hooks/role";
 import { Button } from "~/primitives/button";
@@ -10,7 +11,7 @@ import { EditIcon, InfluencerIcon } from "~/primitives/icons";
 
 type Props = {
 	/** Undefined renders a skeleton. */
-	user: Schemas["UserResponse"] | undefined;
+	user: User | undefined;
 };
 
 const openEditProfile = () => router.push("/account/edit");
@@ -24,6 +25,9 @@ export function ProfileSummary({ user }: Props) {
 				user={user}
 				subtitle={user && t(`profile.roles.${role}`)}
 			/>
+			{user && !user.userStatistics.isNew && (
+				<TrackRecord statistics={user.userStatistics} />
+			)}
 			<Button
 				variant="outlined"
 				icon={EditIcon}

@@ -75,7 +75,7 @@ export function AccountCard(props: Props) {
 				style={{ position: "absolute", top: 0, right: 0, bottom: 0, left: 0 }}
 			/>
 			<View style={styles.watermark}>
-				<Icon source={BrandMark} size={190} color="onArtwork" />
+				<Icon source={BrandMark} size={168} color="onArtwork" />
 			</View>
 			<View style={styles.header}>
 				<Icon
@@ -115,7 +115,7 @@ const styles = StyleSheet.create((theme) => ({
 		overflow: "hidden",
 		borderRadius: theme.radius.sheet,
 	},
-	watermark: { position: "absolute", right: -16, bottom: -52, opacity: 0.08 },
+	watermark: { position: "absolute", right: 12, bottom: -44, opacity: 0.08 },
 	header: {
 		flexDirection: "row",
 		alignItems: "flex-start",

@@ -16,6 +16,7 @@ import { WriteButton } from "~/components/write-button";
 import { useRole } from "~/hooks/role";
 import { RetryIcon } from "~/primitives/icons";
 import { Skeleton } from "~/primitives/skeleton";
+import { brandPalette } from "~/theme/palettes";
 import { AccountCard, CARD_HEIGHT } from "./account-card";
 import { PaymentFacts } from "./payment-facts";
 import { SetupActions } from "./setup-actions";
@@ -45,6 +46,7 @@ export function PaymentSetupPage() {
 	return (
 		<Screen
 			title={t(`paymentSetup.${role}.title`)}
+			palette={brandPalette}
 			footer={
 				isReady && (
 					<SetupActions

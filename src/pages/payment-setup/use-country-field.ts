@@ -28,7 +28,7 @@ export function useCountryField() {
 			hint: t("paymentSetup.countryHint"),
 			errorMessage:
 				isValidated && !value ? t("paymentSetup.countryRequired") : undefined,
-			options: getCountryOptions(codes),
+			options: getCountryOptions(codes, deviceLocale.regionCode),
 			value,
 			onChange: setChosenCode,
 		},

@@ -15,12 +15,13 @@ export function CategoryField({ control }: { control: Control<ReportValues> }) {
 		<Field label={label} errorMessage={fieldState.error?.message}>
 			<View role="radiogroup" aria-label={label} style={styles.chips}>
 				{enumValues.ReportCategory.map((category) => (
-					<Chip
-						key={category}
-						label={t(`safety.report.categories.${category}`)}
-						isSelected={category === field.value}
-						onPress={() => field.onChange(category)}
-					/>
+					<View key={category} style={styles.chip}>
+						<Chip
+							label={t(`safety.report.categories.${category}`)}
+							isSelected={category === field.value}
+							onPress={() => field.onChange(category)}
+						/>
+					</View>
 				))}
 			</View>
 		</Field>
@@ -28,5 +29,6 @@ export function CategoryField({ control }: { control: Control<ReportValues> }) {
 }
 
 const styles = StyleSheet.create({
-	chips: { flexDirection: "row", flexWrap: "wrap", columnGap: 6 },
+	chips: { flexDirection: "row", flexWrap: "wrap", columnGap: 8 },
+	chip: { flexGrow: 1, minWidth: "30%" },
 });

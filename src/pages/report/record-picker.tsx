@@ -12,6 +12,7 @@ import { getReportSubject } from "~/components/request/report-subject";
 import { getOtherParty } from "~/components/request/request-parties";
 import { RequestStatusBadge } from "~/components/request/request-status-badge";
 import { useRole } from "~/hooks/role";
+import { Text } from "~/primitives/text";
 import { formatMoney } from "~/utils/format-number";
 import { RecordList } from "./record-list";
 import type { RelatedRecord } from "./schema";
@@ -42,7 +43,6 @@ export function RecordPicker({ onPick }: Props) {
 }
 
 function RequestList({ onPick }: Props) {
-	const { t } = useTranslation();
 	const role = useRole();
 	const query = useInfiniteQuery(getRequestsQuery({}));
 	return (
@@ -56,8 +56,13 @@ function RequestList({ onPick }: Props) {
 					<ListRow
 						leading={<Cover song={request.song} />}
 						title={request.song.title}
-						subtitle={t("safety.report.requestDetails", { name, amount })}
-						trailing={<RequestStatusBadge request={request} />}
+						subtitle={name}
+						trailing={
+							<>
+								<Text variant="label">{amount}</Text>
+								<RequestStatusBadge request={request} />
+							</>
+						}
 						onPress={() => onPick({ id: request.id, label })}
 					/>
 				);

@@ -5,6 +5,7 @@ import { View } from "react-native";
 import { getProfileQuery } from "~/api/profile";
 import { Notice } from "~/components/notice";
 import { ProfileHeader } from "~/components/profile/profile-header";
+import { TrackRecord } from "~/components/profile/track-record";
 import { SafetyMenuButton } from "~/components/safety/safety-menu-button";
 import { UnblockButton } from "~/components/safety/unblock-button";
 import { QueryScrollView } from "~/components/screen/query-scroll-view";
@@ -54,6 +55,7 @@ export function UserProfilePage() {
 						action={<UnblockButton user={profile} />}
 					/>
 				)}
+				<TrackRecord statistics={profile?.userStatistics} />
 				{profile && profile.socialAccounts.length > 0 && (
 					<View>
 						<SectionTitle title={t("profile.social.title")} />

@@ -1,0 +1,142 @@
+import { act, screen, waitFor } from "@testing-library/react-native";
+import { getThemePreference } from "~/theme/preference";
+import { createInfluencer, createOwner } from "~test/factories/user";
+import { renderApp } from "~test/render-app";
+
+const location = "/profile";
+const findButton = (name: string | RegExp) =>
+	screen.findByRole("button", { name });
+
+it("shows the name, the bio and the social accounts", async () => {
+	const user = await createInfluencer({ fullName: "Tess Adeyemi" });
+	await user.api.patch("/users/me", {
+		body: {
+			bio: "First-listen reactions.",
+			socialAccounts: [
+				{
+					platform: "tiktok",
+					handle: "tessmoves",
+					followers: 184_000,
+					profileUrl: "https://www.tiktok.com/@tessmoves",
+				},
+			],
+		},
+	});
+
+	await renderApp({ user, location });
+
+	expect(await findButton(/@tessmoves/)).toHaveTextContent(/184K/);
+	expect(screen.getByText("Tess Adeyemi")).toBeOnTheScreen();
+	expect(screen.getByText("First-listen reactions.")).toBeOnTheScreen();
+});
+
+it("leads an influencer without social accounts to Edit Profile", async () => {
+	const { actor } = await renderApp({
+		user: await createInfluencer(),
+		location,
+	});
+
+	await actor.press(await findButton(/Add your social accounts/));
+
+	expect(
+		await screen.findByRole("heading", { name: "Edit Profile" }),
+	).toBeOnTheScreen();
+});
+
+it.each([
+	["Payment Setup", "Payment Setup"],
+	["Statements", "Statements"],
+	["Change Password", "Change Password"],
+	["Blocked People", "Blocked People"],
+	["Report an Issue", "Report an Issue"],
+	["Terms", /^Terms/],
+	["Privacy Policy", "Privacy Policy"],
+	["Delete Account", "Delete Account"],
+])("opens %s", async (rowName, name) => {
+	const { actor } = await renderApp({ user: await createOwner(), location });
+
+	await actor.press(await findButton(rowName));
+
+	expect(await screen.findAllByRole("heading", { name })).not.toHaveLength(0);
+});
+
+it("stores the chosen theme", async () => {
+	const { actor } = await renderApp({ user: await createOwner(), location });
+
+	await actor.press(await findButton("Theme"));
+	await actor.press(await screen.findByRole("radio", { name: "Dark" }));
+
+	await waitFor(() => expect(getThemePreference()).toBe("dark"));
+});
+
+describe("Email updates", () => {
+	const findEnabledSwitch = () =>
+		screen.findByRole("switch", {
+			name: "Email updates",
+			checked: true,
+			disabled: false,
+		});
+
+	it("saves the opt-out", async () => {
+		const user = await createOwner();
+		const { actor } = await renderApp({ user, location });
+
+		await actor.press(await findEnabledSwitch());
+
+		await waitFor(async () =>
+			expect(await user.api.get("/users/me")).toMatchObject({
+				mailEnabled: false,
+			}),
+		);
+	});
+
+	it("switches back when the save fails", async () => {
+		const { actor, network } = await renderApp({
+			user: await createOwner(),
+			location,
+		});
+		network.failRoute("PATCH /users/me");
+
+		await actor.press(await findEnabledSwitch());
+
+		await screen.findByText(/Something went wrong/);
+		expect(await findEnabledSwitch()).toBeOnTheScreen();
+	});
+
+	it("is disabled while offline", async () => {
+		const { network } = await renderApp({
+			user: await createOwner(),
+			location,
+		});
+		const emailSwitch = await findEnabledSwitch();
+
+		act(() => network.goOffline());
+
+		await waitFor(() => expect(emailSwitch).toBeDisabled());
+	});
+});
+
+describe("Sign Out", () => {
+	it("erases the session and opens Welcome", async () => {
+		const { actor, device } = await renderApp({
+			user: await createOwner(),
+			location,
+		});
+
+		await actor.press(await findButton("Sign Out"));
+
+		expect(await findButton("Sign in")).toBeOnTheScreen();
+		expect(device.tokenStorage.read()).toBeNull();
+	});
+
+	it("stays available when the profile fails to load", async () => {
+		await renderApp({
+			user: await createOwner(),
+			location,
+			beforeRender: ({ network }) => network.failRoute("GET /users/me"),
+		});
+
+		expect(await findButton("Retry")).toBeOnTheScreen();
+		expect(await findButton("Sign Out")).toBeEnabled();
+	});
+});

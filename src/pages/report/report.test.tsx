@@ -1,0 +1,106 @@
+import { fireEvent, screen, within } from "@testing-library/react-native";
+import { createDeal } from "~test/factories/request";
+import { createOwner, type TestUser } from "~test/factories/user";
+import { renderApp } from "~test/render-app";
+import { queryDatabase } from "~test/server/environment";
+
+const DESCRIPTION = "The post is no longer visible.";
+
+async function fillReport(user: TestUser, description = DESCRIPTION) {
+	const app = await renderApp({ user, location: "/report" });
+	await app.actor.press(await screen.findByRole("radio", { name: "Content" }));
+	fireEvent.changeText(screen.getByLabelText("Description"), description);
+	const pressButton = async (name: string | RegExp) =>
+		app.actor.press(await screen.findByRole("button", { name }));
+	return { ...app, pressButton };
+}
+
+async function getSavedRelatedId(user: TestUser) {
+	await screen.findByRole("heading", { name: "Report sent" });
+	const [report] = await queryDatabase<{ related_id: string | null }>(
+		"select related_id from issue_reports where user_id = $1",
+		[user.id],
+	);
+	return report?.related_id;
+}
+
+it("requires a category", async () => {
+	const { actor } = await renderApp({
+		user: await createOwner(),
+		location: "/report",
+	});
+	fireEvent.changeText(
+		await screen.findByLabelText("Description"),
+		DESCRIPTION,
+	);
+
+	await actor.press(screen.getByRole("button", { name: "Submit" }));
+
+	expect(await screen.findByRole("alert")).toHaveTextContent(
+		"Choose what your report is about.",
+	);
+});
+
+it.each([
+	[19, "Use at least 20 characters."],
+	[1001, "Use at most 1000 characters."],
+])("refuses a description of %i characters", async (length, message) => {
+	const { pressButton } = await fillReport(
+		await createOwner(),
+		"a".repeat(length),
+	);
+
+	await pressButton("Submit");
+
+	expect(await screen.findByRole("alert")).toHaveTextContent(message);
+});
+
+it.each([
+	["Requests", "request"],
+	["Songs", "song"],
+] as const)("saves a record picked under %s", async (kindName, recordName) => {
+	const deal = await createDeal();
+	const { actor, pressButton } = await fillReport(deal.owner);
+
+	await pressButton(/^Choose a request/);
+	await actor.press(await screen.findByRole("radio", { name: kindName }));
+	const picker = within(screen.getByLabelText("Related to"));
+	await actor.press(await picker.findByRole("button", { name: /Low Tide/ }));
+	await pressButton("Submit");
+
+	expect(await getSavedRelatedId(deal.owner)).toBe(deal[recordName].id);
+});
+
+it("saves no record after the picked one is removed", async () => {
+	const { owner } = await createDeal();
+	const { pressButton } = await fillReport(owner);
+	await pressButton(/^Choose a request/);
+	await pressButton(/Jules Park/);
+
+	await pressButton(/^Remove Low Tide/);
+	await pressButton("Submit");
+
+	expect(await getSavedRelatedId(owner)).toBeNull();
+});
+
+it("says that there is no record to pick", async () => {
+	const { pressButton } = await fillReport(await createOwner());
+
+	await pressButton(/^Choose a request/);
+
+	expect(await screen.findByText(/^Nothing here yet/)).toBeOnTheScreen();
+});
+
+it("says when to try again after too many reports, and keeps the text", async () => {
+	const { network, pressButton } = await fillReport(await createOwner());
+	network.failRoute("POST /reports", {
+		status: 429,
+		code: "rate_limited",
+		retryAfterSeconds: 600,
+	});
+
+	await pressButton("Submit");
+
+	expect(await screen.findByRole("alert")).toHaveTextContent(/in 10 minutes/);
+	expect(screen.getByLabelText("Description")).toHaveDisplayValue(DESCRIPTION);
+});
