@@ -16,7 +16,7 @@ type Props = { control: Control<ReportValues> };
 export function RelatedRecordField({ control }: Props) {
 	const { t } = useTranslation();
 	const openSheet = useOpenSheet();
-	const { field } = useController({ control, name: "related" });
+	const { field, fieldState } = useController({ control, name: "related" });
 	const record = field.value;
 
 	async function pickRecord() {
@@ -28,9 +28,12 @@ export function RelatedRecordField({ control }: Props) {
 	}
 
 	return (
-		<Field label={t("common.optional", { label: t("safety.report.related") })}>
+		<Field
+			label={t("common.optional", { label: t("safety.report.related") })}
+			errorMessage={fieldState.error && t("safety.report.relatedGone")}
+		>
 			{record ? (
-				<InputFrame state="idle">
+				<InputFrame state={fieldState.error ? "invalid" : "idle"}>
 					<Icon source={LinkIcon} size={20} />
 					<Text variant="label" weight="regular" style={styles.label}>
 						{record.label}

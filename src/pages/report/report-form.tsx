@@ -35,6 +35,7 @@ export function ReportForm({ onSent }: { onSent: () => void }) {
 				relatedId: values.related?.id,
 			}),
 		onSaved: onSent,
+		fieldNames: { relatedId: "related" },
 	});
 
 	return (

@@ -1,3 +1,4 @@
+import { randomUUID } from "node:crypto";
 import { fireEvent, screen, within } from "@testing-library/react-native";
 import { createDeal } from "~test/factories/request";
 import { createOwner, type TestUser } from "~test/factories/user";
@@ -81,6 +82,21 @@ it("saves no record after the picked one is removed", async () => {
 	await pressButton("Submit");
 
 	expect(await getSavedRelatedId(owner)).toBeNull();
+});
+
+it("asks to remove a linked record that the server refuses", async () => {
+	const location = `/report?relatedId=${randomUUID()}&category=content`;
+	const { actor } = await renderApp({ user: await createOwner(), location });
+	fireEvent.changeText(
+		await screen.findByLabelText("Description"),
+		DESCRIPTION,
+	);
+
+	await actor.press(screen.getByRole("button", { name: "Submit" }));
+
+	expect(await screen.findByRole("alert")).toHaveTextContent(
+		/Remove it to send/,
+	);
 });
 
 it("says that there is no record to pick", async () => {
