@@ -1,6 +1,7 @@
 import { sql } from "drizzle-orm";
 import { advanceTime, sendDueReminder } from "../../test/advance-time";
 import {
+	completeOnboarding,
 	createPayableRequest,
 	getPaymentOutcome,
 	PAID_ONCE,
@@ -12,7 +13,12 @@ import {
 	postAction,
 	type TestRequest,
 } from "../../test/factories/request.factory";
-import { reinstateUser, suspendUser } from "../../test/factories/user.factory";
+import { createSong } from "../../test/factories/song.factory";
+import {
+	createOwner,
+	reinstateUser,
+	suspendUser,
+} from "../../test/factories/user.factory";
 import { startMailbox } from "../../test/mailbox";
 import type { TestApp } from "../../test/setup-app";
 import {
@@ -79,6 +85,25 @@ it("fires once across two instances and repeated runs", async () => {
 		"offer_accepted",
 		"delivery_overdue",
 	]);
+});
+
+it("takes the proof of a silent owner without a card to the administrator", async () => {
+	const owner = await createOwner(app, { paymentStatus: "none" });
+	const song = await createSong(app, { owner });
+	const request = await createRequest(app, { song, status: "proof_submitted" });
+	await completeOnboarding(app, request.influencer);
+	app.clock.advance(48 * HOUR_MS);
+	await sendDueReminder(app, request);
+	await advanceTime(app, 24 * HOUR_MS);
+	await app.runJobs();
+
+	await advanceTime(app, 72 * HOUR_MS);
+
+	const rows = await app.query(
+		"SELECT FROM admin.owners_with_overdue_payments WHERE owner_id = $1",
+		[owner.id],
+	);
+	expect(rows).toHaveLength(1);
 });
 
 describe("race with a user's action", () => {
