@@ -5,7 +5,10 @@ import {
 	type TestUser,
 } from "../../test/factories/user.factory";
 import { setupApp, type TestApp } from "../../test/setup-app";
-import { SCANNED_CONVERSATION_COUNT } from "./conversation-search";
+import {
+	SCANNED_CONVERSATION_COUNT,
+	SCANNED_MESSAGE_COUNT,
+} from "./conversation-search";
 import type { ConversationPageResponse } from "./models/conversation.response";
 
 let app: TestApp;
@@ -48,7 +51,7 @@ describe.each([
 	beforeAll(async () => {
 		owner = await createOwner(app);
 		await createNamedChat(owner, "Lúa Reis", [
-			"Hi",
+			"Hi, Lúa here",
 			"100% yes",
 			"明日の夜に投稿",
 		]);
@@ -119,4 +122,17 @@ describe.each([
 			["Lúa Reis"],
 		]);
 	});
+});
+
+it("finds a match in a conversation that is too long to scan", async () => {
+	const owner = await createOwner(app);
+	const chat = await createNamedChat(owner, "Tess Adeyemi", ["The chorus"]);
+	await app.query("update conversations set last_sequence = $1 where id = $2", [
+		SCANNED_MESSAGE_COUNT + 1,
+		chat.conversationId,
+	]);
+
+	const page = await searchPage(owner, { search: "chorus" });
+
+	expect(page.items).toMatchObject([{ match: { text: "The chorus" } }]);
 });
