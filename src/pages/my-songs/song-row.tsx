@@ -26,7 +26,7 @@ export function SongRow({ song }: Props) {
 			<View style={styles.details}>
 				<View style={styles.heading}>
 					<View style={styles.title}>
-						<TextOrSkeleton variant="label" numberOfLines={1}>
+						<TextOrSkeleton variant="label" numberOfLines={2}>
 							{song?.title}
 						</TextOrSkeleton>
 					</View>

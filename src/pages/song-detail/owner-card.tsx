@@ -11,6 +11,7 @@ import { Card } from "~/primitives/card";
 import { Divider } from "~/primitives/divider";
 import { Icon } from "~/primitives/icon";
 import { ForwardIcon } from "~/primitives/icons";
+import { TextOrSkeleton } from "~/primitives/skeleton";
 import { Text } from "~/primitives/text";
 import { RemainingBudget } from "./remaining-budget";
 
@@ -47,18 +48,22 @@ export function OwnerCard({ song }: Props) {
 			<ListRow
 				leading={<Avatar user={owner} size={44} />}
 				title={owner?.fullName}
-				subtitle={owner && formatUserStatistics(owner.userStatistics)}
+				subtitle={owner && t("songs.detail.ownerRole")}
+				lineCount={2}
 				trailing={
 					owner && <Icon source={ForwardIcon} size={16} color="secondary" />
 				}
 				onPress={() => router.push(`/users/${owner?.id}`)}
 			/>
+			<TextOrSkeleton variant="secondary" color="secondary">
+				{owner && formatUserStatistics(owner.userStatistics)}
+			</TextOrSkeleton>
 		</Card>
 	);
 }
 
 const styles = StyleSheet.create((theme) => ({
-	card: { gap: 0, paddingBottom: theme.spacing.xs },
+	card: { gap: 0 },
 	budget: {
 		flexDirection: "row",
 		flexWrap: "wrap",

@@ -17,7 +17,10 @@ import { Screen } from "~/components/screen/screen";
 import { ScreenScrollView } from "~/components/screen/screen-scroll-view";
 import { SectionTitle } from "~/components/section-title";
 import { EmptyState } from "~/components/states/empty-state";
-import { getQueryFallback } from "~/components/states/query-state";
+import {
+	getQueryFallback,
+	RefreshErrorNotice,
+} from "~/components/states/query-state";
 import { EyeOffIcon, RequestsIcon } from "~/primitives/icons";
 import { getSongPalette } from "~/theme/palettes";
 import { BudgetCard } from "./budget-card";
@@ -62,6 +65,7 @@ export function OwnerSongDetail({ songId }: { songId: string }) {
 	const header = (
 		<>
 			<View style={styles.summary}>
+				{!requestsQuery.error && <RefreshErrorNotice query={songQuery} />}
 				<SongHero song={song} />
 				{song && !song.active && (
 					<Notice

@@ -19,7 +19,11 @@ export function SongHero({ song }: Props) {
 	const { t } = useTranslation();
 	const isTitleLong = song && song.title.length > LONG_TITLE_LENGTH;
 	return (
-		<View>
+		<View
+			accessible={!song}
+			role={song ? undefined : "progressbar"}
+			aria-label={song ? undefined : t("common.loading")}
+		>
 			<View style={[styles.cover, song && styles.shadow]}>
 				<Cover song={song} size={COVER_SIZE} />
 			</View>
