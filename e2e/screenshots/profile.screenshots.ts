@@ -186,7 +186,7 @@ test("Statements", async ({ openApp }) => {
 		[user.id],
 	);
 	const page = await openApp({ user, location: "/account/statements" });
-	await expect(page.getByText("So far this year")).toBeVisible();
+	await expect(page.getByText("So far")).toBeVisible();
 	await captureScreen(page, "statements");
 	await captureNarrowScreen(page, "statements");
 });

@@ -13,6 +13,8 @@ import { formatCount } from "~/utils/format-number";
 type Statistics = Profile["userStatistics"];
 
 const TILE_HEIGHT = 82;
+/** Scales with the text, so that large text gets one tile a row. */
+const TILE_MINIMUM_WIDTH = 136;
 
 const formatPercent = (percent: number) =>
 	t("profile.public.percent", { percent });
@@ -78,8 +80,14 @@ export function TrackRecord({ statistics }: Props) {
 	);
 }
 
-const styles = StyleSheet.create((theme) => ({
+const styles = StyleSheet.create((theme, runtime) => ({
 	skeleton: { height: TILE_HEIGHT },
 	tiles: { flexDirection: "row", flexWrap: "wrap", gap: theme.spacing.sm },
-	tile: { minHeight: TILE_HEIGHT, flexGrow: 1, flexBasis: "40%", gap: 2 },
+	tile: {
+		minHeight: TILE_HEIGHT,
+		flexGrow: 1,
+		flexBasis: TILE_MINIMUM_WIDTH * runtime.fontScale,
+		maxWidth: "100%",
+		gap: 2,
+	},
 }));

@@ -29,6 +29,6 @@ export function CategoryField({ control }: { control: Control<ReportValues> }) {
 }
 
 const styles = StyleSheet.create({
-	chips: { flexDirection: "row", flexWrap: "wrap", columnGap: 8 },
+	chips: { flexDirection: "row", flexWrap: "wrap", columnGap: 8, rowGap: 2 },
 	chip: { flexGrow: 1, minWidth: "30%" },
 });
