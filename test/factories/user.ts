@@ -34,6 +34,8 @@ export function createApiClient(accessToken?: string) {
 				paramsSerializer: { indexes: null },
 				headers: {
 					...config.headers,
+					// A long render blocks the event loop while the server closes an idle socket.
+					Connection: "close",
 					Authorization: accessToken && `Bearer ${accessToken}`,
 				},
 			});
