@@ -9,58 +9,77 @@ import { IconButton } from "~/primitives/icon-button";
 import { AddIcon, ClearIcon, PasteIcon } from "~/primitives/icons";
 import { showErrorToast } from "~/primitives/toast";
 import { extractLinks } from "~/utils/input/link";
-import { getFilledLinks, type ProofValues, proofLimits } from "./schema";
+import {
+	getFilledLinks,
+	isBlank,
+	type ProofValues,
+	proofLimits,
+} from "./schema";
 
 const MAXIMUM_LINK_COUNT = proofLimits.urls.maxItems;
 
 export function LinkFields({ form }: { form: UseFormReturn<ProofValues> }) {
 	const { t } = useTranslation();
 	const { control } = form;
-	const { fields, append, remove, replace } = useFieldArray({
+	const { fields, append, remove } = useFieldArray({
 		control,
 		name: "links",
 	});
 
-	function showLinks(urls: string[]) {
-		if (urls.length > MAXIMUM_LINK_COUNT) {
+	function setLink(index: number, url: string) {
+		const name = `links.${index}.url` as const;
+		form.setValue(name, url, {
+			shouldDirty: true,
+			shouldValidate: form.getFieldState(name).invalid,
+		});
+	}
+
+	/** Fills the blank fields first, and adds fields for the rest. */
+	function addLinks(urls: string[]) {
+		const links = form.getValues("links");
+		const blankIndexes = links.flatMap((link, index) =>
+			isBlank(link) ? index : [],
+		);
+		const capacity = blankIndexes.length + MAXIMUM_LINK_COUNT - links.length;
+		for (const [urlIndex, url] of urls.slice(0, capacity).entries()) {
+			const blankIndex = blankIndexes[urlIndex];
+			if (blankIndex === undefined) append({ url }, { shouldFocus: false });
+			else setLink(blankIndex, url);
+		}
+		if (urls.length > capacity) {
 			showErrorToast(
 				t("requests.proof.tooManyPasted", { maximum: MAXIMUM_LINK_COUNT }),
 			);
 		}
-		replace(urls.slice(0, MAXIMUM_LINK_COUNT).map((url) => ({ url })));
-		void form.trigger("links");
 	}
 
-	function getEnteredUrls(): string[] {
-		return getFilledLinks(form.getValues("links")).map(({ url }) => url);
+	function omitEnteredUrls(urls: string[]): string[] {
+		const enteredUrls = getFilledLinks(form.getValues("links")).map(
+			({ url }) => url,
+		);
+		return urls.filter((url) => !enteredUrls.includes(url));
 	}
 
 	async function pasteLinks() {
 		// Reading fails when the user refuses the system's paste prompt.
 		const pastedUrls = extractLinks(await getStringAsync().catch(() => ""));
-		const enteredUrls = getEnteredUrls();
-		const newUrls = pastedUrls.filter((url) => !enteredUrls.includes(url));
+		const newUrls = omitEnteredUrls(pastedUrls);
 		if (pastedUrls.length === 0) {
 			showErrorToast(t("requests.proof.nothingToPaste"));
 		} else if (newUrls.length === 0) {
 			showErrorToast(t("fieldErrors.duplicate"));
 		} else {
-			showLinks([...enteredUrls, ...newUrls]);
+			addLinks(newUrls);
 		}
 	}
 
 	/** Reduces text that the keyboard pasted into a field to its links, one per field. */
 	function changeLink(index: number, text: string) {
-		const name = `links.${index}.url` as const;
-		const isPasted = text.length - form.getValues(name).length > 1;
+		const previousText = form.getValues(`links.${index}.url`);
+		const isPasted = text.length - previousText.length > 1;
 		const [url = text, ...otherUrls] = isPasted ? extractLinks(text) : [];
-		form.setValue(name, url, {
-			shouldDirty: true,
-			shouldValidate: form.getFieldState(name).invalid,
-		});
-		if (otherUrls.length > 0) {
-			showLinks([...new Set([...getEnteredUrls(), ...otherUrls])]);
-		}
+		setLink(index, url);
+		addLinks(omitEnteredUrls(otherUrls));
 	}
 
 	return (

@@ -10,12 +10,12 @@ export const proofLimits = limits.SubmitProofDto;
 
 type LinkValue = { url: string };
 
-function isBlank({ url }: LinkValue): boolean {
+export function isBlank({ url }: LinkValue): boolean {
 	return cleanText(url) === "";
 }
 
 /** Returns the link that a field holds, or its text when that is not a valid link. */
-export function normalizeLink({ url }: LinkValue): string {
+function normalizeLink({ url }: LinkValue): string {
 	const result = parseLink(url);
 	return "error" in result ? url : result.value;
 }

@@ -1,0 +1,24 @@
+import { screen } from "@testing-library/react-native";
+import { createDeal } from "~test/factories/request";
+import { fillField, pressButtons, renderRequest } from "~test/flows/request";
+
+it("puts the reason on the timeline", async () => {
+	const { owner, request } = await createDeal({ status: "proof_submitted" });
+	const { actor } = await renderRequest(owner, request);
+
+	await pressButtons(actor, "Decline");
+	await fillField(actor, "Reason", "The reel is muted.");
+	await pressButtons(actor, "Decline proof");
+
+	expect(
+		await screen.findByLabelText(/You declined the proof.*The reel is muted/),
+	).toBeVisible();
+});
+
+it("says how long the influencer has to answer", async () => {
+	const { owner, request } = await createDeal({ status: "proof_submitted" });
+
+	await renderRequest(owner, request, "/decline");
+
+	expect(await screen.findByText(/has 7 days to answer/)).toBeVisible();
+});

@@ -1,0 +1,52 @@
+import { screen } from "@testing-library/react-native";
+import { openBrowserAsync } from "expo-web-browser";
+import { createDeal } from "~test/factories/request";
+import { createProofInReview } from "~test/factories/request-situation";
+import { createOwner } from "~test/factories/user";
+import { findButton, renderRequest } from "~test/flows/request";
+
+it("opens a labelled link in the browser", async () => {
+	const url = "https://www.tiktok.com/@tessmoves/video/5101";
+	const { owner, request } = await createProofInReview([url]);
+	const { actor } = await renderRequest(owner, request);
+
+	await actor.press(
+		await screen.findByRole("link", { name: /^TikTok post by @tessmoves/ }),
+	);
+
+	expect(openBrowserAsync).toHaveBeenCalledWith(url);
+});
+
+it.each([
+	["https://www.tiktok.com/@stranger/video/5102", /handle isn't on/],
+	["https://vm.tiktok.com/ZM5103/", /can't be compared with full links/],
+	["https://clips.example.com/5104", /^clips\.example\.com\. Not a link/],
+])("flags %s", async (url, expectedName) => {
+	const { owner, request } = await createProofInReview([url]);
+
+	await renderRequest(owner, request);
+
+	expect(await screen.findByRole("link", { name: expectedName })).toBeVisible();
+});
+
+it("says that a recognized post is paid automatically without a review", async () => {
+	const { owner, request } = await createDeal({ status: "proof_submitted" });
+
+	await renderRequest(owner, request);
+
+	expect(
+		await screen.findByLabelText(
+			/^Now\. Review the proof.*3 days left.*paid automatically/,
+		),
+	).toBeVisible();
+});
+
+it("disables Approve and says why without a payment account", async () => {
+	const owner = await createOwner({ paymentOutcome: "none" });
+	const { request } = await createDeal({ owner, status: "proof_submitted" });
+
+	await renderRequest(owner, request);
+
+	expect(await findButton(/^Approve/)).toBeDisabled();
+	expect(await findButton(/payment setup|set up payment/i)).toBeVisible();
+});
