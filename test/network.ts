@@ -5,6 +5,7 @@ import {
 	type ServerResponse,
 	request as sendHttpRequest,
 } from "node:http";
+import { waitFor } from "@testing-library/react-native";
 import { WebSocket } from "ws";
 import type { Socket, SocketListeners } from "~/device/types";
 import { getServerUrl } from "./server/environment";
@@ -43,6 +44,8 @@ export class TestNetwork {
 	private readonly interceptors = new Map<Route, Interceptor>();
 	private readonly requestLines: string[] = [];
 	private readonly sockets = new Set<WebSocket>();
+	/** The server sends a socket no frame before `auth.ok`. */
+	private authenticatedSocket: WebSocket | null = null;
 	private isReachable = true;
 
 	private readonly proxy = createServer((request, response) => {
@@ -76,7 +79,10 @@ export class TestNetwork {
 		const socket = new WebSocket(`${getServerUrl()}${pathname}`);
 		this.sockets.add(socket);
 		socket.on("open", () => listeners.onOpen());
-		socket.on("message", (data) => listeners.onMessage(String(data)));
+		socket.on("message", (data) => {
+			this.authenticatedSocket = socket;
+			listeners.onMessage(String(data));
+		});
 		// ws throws an error that has no listener; a close event follows each one.
 		socket.on("error", () => {});
 		socket.on("close", (code) => {
@@ -87,6 +93,13 @@ export class TestNetwork {
 			socket.terminate();
 		}
 		return socket;
+	}
+
+	/** Resolves once the app receives the server's events. */
+	waitForSocket() {
+		return waitFor(() =>
+			expect(this.authenticatedSocket?.readyState).toBe(WebSocket.OPEN),
+		);
 	}
 
 	countRequests(route: Route) {
@@ -103,9 +116,11 @@ export class TestNetwork {
 			});
 			response.end(JSON.stringify({ statusCode: status, code, fieldErrors }));
 		});
-		return () => {
-			this.interceptors.delete(route);
-		};
+		return () => this.restoreRoute(route);
+	}
+
+	restoreRoute(route: Route) {
+		this.interceptors.delete(route);
 	}
 
 	/** Holds the requests to `route`; the returned function forwards them. */
@@ -115,7 +130,7 @@ export class TestNetwork {
 			heldRequests.push(forward),
 		);
 		return () => {
-			this.interceptors.delete(route);
+			this.restoreRoute(route);
 			for (const forward of heldRequests) {
 				forward();
 			}

@@ -1,5 +1,10 @@
 import { onlineManager } from "@tanstack/react-query";
-import { cleanup, render, userEvent } from "@testing-library/react-native";
+import {
+	cleanupAsync,
+	render,
+	screen,
+	userEvent,
+} from "@testing-library/react-native";
 import { ExpoRoot } from "expo-router";
 import { getMockContext } from "expo-router/testing-library";
 import { AppProviders } from "~/providers";
@@ -24,7 +29,7 @@ const routes = getMockContext("./src/app");
 const networks: TestNetwork[] = [];
 
 afterEach(async () => {
-	cleanup();
+	await cleanupAsync();
 	await Promise.all(networks.splice(0).map((network) => network.stop()));
 	setConnected(true);
 	onlineManager.setOnline(true);
@@ -59,7 +64,7 @@ export async function renderApp({
 		actor: userEvent.setup(),
 		/** A cold start on the same device: only stored state survives. */
 		restartApp(startLocation = "/") {
-			cleanup();
+			screen.unmount();
 			startApp(startLocation);
 		},
 	};

@@ -1,6 +1,7 @@
 import { differenceInHours } from "date-fns/differenceInHours";
 import { differenceInMinutes } from "date-fns/differenceInMinutes";
 import { isThisYear } from "date-fns/isThisYear";
+import { isToday } from "date-fns/isToday";
 import { isYesterday } from "date-fns/isYesterday";
 import { t } from "i18next";
 import { deviceLocale } from "./locale";
@@ -31,6 +32,13 @@ export function formatTime(timestamp: string): string {
 export function formatDate(timestamp: string): string {
 	const date = new Date(timestamp);
 	return (isThisYear(date) ? dayFormat : yearFormat).format(date);
+}
+
+/** Returns "Today", "Yesterday" or the date. */
+export function formatDay(timestamp: string): string {
+	if (isToday(timestamp)) return t("messages.chat.today");
+	if (isYesterday(timestamp)) return t("messages.chat.yesterday");
+	return formatDate(timestamp);
 }
 
 /** Returns, for example, "Fri, Jan 15". */

@@ -1,1 +1,1 @@
-export { NotFoundPage as default } from "~/pages/not-found";
+export { MessagesPage as default } from "~/pages/messages";

@@ -1,1 +1,1 @@
-export { NotFoundPage as default } from "~/pages/not-found";
+export { NotificationsPage as default } from "~/pages/notifications";

@@ -1,0 +1,64 @@
+import { useMutation, useQueryClient } from "@tanstack/react-query";
+import { router } from "expo-router";
+import { useTranslation } from "react-i18next";
+import {
+	getConversationQuery,
+	getConversationsQuery,
+	openConversation,
+} from "~/api/conversation";
+import { flattenPages } from "~/api/pagination";
+import { useIsOffline } from "~/hooks/offline";
+import { Button, type ButtonProps } from "~/primitives/button";
+import { MessageIcon } from "~/primitives/icons";
+import { showErrorToast } from "~/primitives/toast";
+import { getErrorMessage } from "~/utils/error-message";
+
+type Props = Pick<ButtonProps, "size" | "variant" | "style"> & {
+	participantId: string;
+};
+
+/** Opens the chat with a user. Offline, it opens a chat that the Messages list already holds. */
+export function MessageButton({ participantId, ...buttonProps }: Props) {
+	const { t } = useTranslation();
+	const queryClient = useQueryClient();
+	const isOffline = useIsOffline();
+	const creation = useMutation({
+		mutationFn: openConversation,
+		onError: (error) =>
+			showErrorToast(
+				isOffline ? t("messages.startOffline") : getErrorMessage(error),
+			),
+	});
+
+	function openChat() {
+		const list = queryClient.getQueryData(getConversationsQuery().queryKey);
+		const listed = flattenPages(list).find(
+			({ participant }) => participant.id === participantId,
+		);
+		if (listed) {
+			router.push(`/chat/${listed.id}`);
+			return;
+		}
+		creation.mutate(participantId, {
+			onSuccess(conversation) {
+				queryClient.setQueryData(
+					getConversationQuery(conversation.id).queryKey,
+					conversation,
+				);
+				router.push(`/chat/${conversation.id}`);
+			},
+		});
+	}
+
+	return (
+		<Button
+			variant="outlined"
+			size="small"
+			{...buttonProps}
+			icon={MessageIcon}
+			label={t("messages.message")}
+			isLoading={creation.isPending}
+			onPress={openChat}
+		/>
+	);
+}

@@ -1,0 +1,92 @@
+import { useInfiniteQuery } from "@tanstack/react-query";
+import { router } from "expo-router";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { type Conversation, getConversationsQuery } from "~/api/conversation";
+import { flattenPages } from "~/api/pagination";
+import { PagedList } from "~/components/screen/paged-list";
+import { Screen } from "~/components/screen/screen";
+import { EmptyState } from "~/components/states/empty-state";
+import { NoResults } from "~/components/states/no-results";
+import { useDebouncedValue } from "~/hooks/debounced-value";
+import { Button } from "~/primitives/button";
+import { MessagesIcon } from "~/primitives/icons";
+import { SearchField } from "~/primitives/search-field";
+import { useOutboxEntries, useRealtime } from "~/realtime/context";
+import { cleanText } from "~/utils/input/text";
+import { ConversationRow } from "./conversation-row";
+
+const MAX_SEARCH_LENGTH = 100;
+
+/** A live message changes a row's time and leaves its position in the cache. */
+function sortByLastMessage(conversations: Conversation[]) {
+	return conversations.sort((first, second) =>
+		(second.lastMessageAt ?? "").localeCompare(first.lastMessageAt ?? ""),
+	);
+}
+
+function NoConversations() {
+	const { t } = useTranslation();
+	const { role } = useRealtime().session;
+	return (
+		<EmptyState
+			icon={MessagesIcon}
+			title={t("messages.empty.title")}
+			message={t(`messages.empty.${role}`)}
+			action={
+				<Button
+					label={t(`messages.empty.${role}Action`)}
+					onPress={() =>
+						router.navigate(role === "owner" ? "/my-songs" : "/browse")
+					}
+				/>
+			}
+		/>
+	);
+}
+
+export function MessagesPage() {
+	const { t } = useTranslation();
+	const [searchText, setSearchText] = useState("");
+	const search = useDebouncedValue(cleanText(searchText));
+	const query = useInfiniteQuery(getConversationsQuery(search));
+	const outboxEntries = useOutboxEntries();
+	const conversations =
+		query.data && sortByLastMessage(flattenPages(query.data));
+
+	return (
+		<Screen
+			isRoot
+			title={t("messages.title")}
+			offlineMessage={t("messages.chat.offline")}
+		>
+			<PagedList
+				query={query}
+				items={conversations}
+				header={
+					<SearchField
+						label={t("messages.search")}
+						value={searchText}
+						onChangeText={setSearchText}
+						maxLength={MAX_SEARCH_LENGTH}
+					/>
+				}
+				renderItem={(conversation) => (
+					<ConversationRow
+						conversation={conversation}
+						unsentEntry={outboxEntries.findLast(
+							(entry) => entry.conversationId === conversation?.id,
+						)}
+					/>
+				)}
+				emptyState={
+					search ? (
+						<NoResults search={search} onClear={() => setSearchText("")} />
+					) : (
+						<NoConversations />
+					)
+				}
+			/>
+		</Screen>
+	);
+}

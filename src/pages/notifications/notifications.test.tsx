@@ -1,0 +1,142 @@
+import { screen, waitFor } from "@testing-library/react-native";
+import { acceptOffer, createDeal, createOffer } from "~test/factories/request";
+import { createInfluencer, createOwner } from "~test/factories/user";
+import { renderApp } from "~test/render-app";
+
+const location = "/notifications";
+
+async function openWithOffer() {
+	const deal = await createDeal({ amountCents: 8000 });
+	const app = await renderApp({ user: deal.owner, location });
+	const row = await screen.findByRole("button", {
+		name: /Jules Park made an offer/,
+	});
+	return { ...deal, ...app, row };
+}
+
+it("shows skeletons while the list loads", async () => {
+	await renderApp({
+		user: await createOwner(),
+		location,
+		beforeRender: ({ network }) => network.hangRoute("GET /notifications"),
+	});
+
+	expect(
+		await screen.findByRole("progressbar", { name: "Loading" }),
+	).toBeOnTheScreen();
+});
+
+it("says what will appear while there is nothing", async () => {
+	await renderApp({ user: await createOwner(), location });
+
+	expect(await screen.findByText("Nothing new")).toBeOnTheScreen();
+});
+
+it("offers Retry when the list fails to load", async () => {
+	await renderApp({
+		user: await createOwner(),
+		location,
+		beforeRender: ({ network }) => network.failRoute("GET /notifications"),
+	});
+
+	expect(await screen.findByRole("button", { name: "Retry" })).toBeEnabled();
+});
+
+it("names the person, the song and the amount of an unread event", async () => {
+	const { row } = await openWithOffer();
+
+	expect(row).toHaveAccessibleName(
+		/^Unread, Jules Park made an offer, Low Tide · \$80\.00/,
+	);
+});
+
+it("words an event for the reader's role", async () => {
+	const { owner } = await createDeal({ status: "payment_failed" });
+
+	await renderApp({ user: owner, location });
+
+	expect(
+		await screen.findByText("Your payment to Jules Park failed"),
+	).toBeOnTheScreen();
+});
+
+it("adds an event and raises the tab badge live", async () => {
+	const { song } = await openWithOffer();
+
+	await createOffer(await createInfluencer({ fullName: "Ana Reyes" }), song);
+
+	expect(await screen.findByText("Ana Reyes made an offer")).toBeOnTheScreen();
+	expect(
+		await screen.findByRole("tab", { name: "Notifications, 2 unread" }),
+	).toBeOnTheScreen();
+});
+
+it("opens the record of a tapped event and marks it read", async () => {
+	const { actor, row, owner } = await openWithOffer();
+
+	await actor.press(row);
+
+	expect(
+		await screen.findByRole("button", { name: /^Accept ·/ }),
+	).toBeOnTheScreen();
+	await waitFor(async () =>
+		expect(await owner.api.get("/badges")).toMatchObject({
+			unreadNotificationCount: 0,
+		}),
+	);
+});
+
+it("marks every event read", async () => {
+	const { actor } = await openWithOffer();
+
+	await actor.press(
+		await screen.findByRole("button", { name: "Mark all read" }),
+	);
+
+	expect(
+		await screen.findByRole("tab", { name: "Notifications" }),
+	).toBeOnTheScreen();
+	expect(
+		await screen.findByRole("button", { name: /^Jules Park made an offer/ }),
+	).toBeOnTheScreen();
+});
+
+it("disables Mark all read while offline", async () => {
+	const { network } = await openWithOffer();
+	const button = await screen.findByRole("button", { name: "Mark all read" });
+
+	network.goOffline();
+
+	await waitFor(() => expect(button).toBeDisabled());
+});
+
+it("hides the alerts notice once permission is granted", async () => {
+	const { actor } = await renderApp({ user: await createOwner(), location });
+
+	await actor.press(
+		await screen.findByRole("button", { name: "Turn on alerts" }),
+	);
+
+	await waitFor(() => expect(screen.queryByText("Alerts are off")).toBeNull());
+});
+
+it("lists events and offers Settings when permission is denied", async () => {
+	const { owner, influencer, request } = await createDeal();
+	await acceptOffer(owner, request);
+	const { actor, device } = await renderApp({
+		user: influencer,
+		location: "/inbox",
+		beforeRender: ({ device }) => {
+			device.notifications.permission = "denied";
+		},
+	});
+
+	await actor.press(
+		await screen.findByRole("button", { name: "Open Settings" }),
+	);
+
+	expect(device.openSettings).toHaveBeenCalled();
+	expect(
+		await screen.findByText("Mara Voss accepted your offer"),
+	).toBeOnTheScreen();
+});
