@@ -9,16 +9,23 @@ import {
 import { flattenPages } from "~/api/pagination";
 import { useIsOffline } from "~/hooks/offline";
 import { Button, type ButtonProps } from "~/primitives/button";
+import { IconButton } from "~/primitives/icon-button";
 import { MessageIcon } from "~/primitives/icons";
 import { showErrorToast } from "~/primitives/toast";
 import { getErrorMessage } from "~/utils/error-message";
 
 type Props = Pick<ButtonProps, "size" | "variant" | "style"> & {
 	participantId: string;
+	/** For a header that has no room for the label. */
+	isIconOnly?: boolean;
 };
 
 /** Opens the chat with a user. Offline, it opens a chat that the Messages list already holds. */
-export function MessageButton({ participantId, ...buttonProps }: Props) {
+export function MessageButton({
+	participantId,
+	isIconOnly = false,
+	...buttonProps
+}: Props) {
 	const { t } = useTranslation();
 	const queryClient = useQueryClient();
 	const isOffline = useIsOffline();
@@ -50,6 +57,16 @@ export function MessageButton({ participantId, ...buttonProps }: Props) {
 		});
 	}
 
+	if (isIconOnly) {
+		return (
+			<IconButton
+				icon={MessageIcon}
+				label={t("messages.message")}
+				isDisabled={creation.isPending}
+				onPress={openChat}
+			/>
+		);
+	}
 	return (
 		<Button
 			variant="outlined"

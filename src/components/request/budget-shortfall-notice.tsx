@@ -2,6 +2,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 import type { PromotionRequest } from "~/api/request";
+import { MessageButton } from "~/components/message-button";
 import { Notice } from "~/components/notice";
 import { openReport } from "~/components/safety/open-report";
 import { useRole } from "~/hooks/role";
@@ -38,6 +39,7 @@ export function BudgetShortfallNotice({ request }: Props) {
 					<AddBudgetButton request={request} />
 				) : (
 					<View style={styles.buttons}>
+						<MessageButton participantId={request.ownerId} />
 						<Button
 							variant="outlined"
 							size="small"

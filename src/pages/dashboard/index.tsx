@@ -3,6 +3,7 @@ import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
 import { dashboardQuery } from "~/api/dashboard";
 import { Notice } from "~/components/notice";
+import { NotificationBell } from "~/components/notification-bell";
 import { PaymentSetupBanner } from "~/components/payment-setup-banner";
 import { QueryScrollView } from "~/components/screen/query-scroll-view";
 import { Screen } from "~/components/screen/screen";
@@ -22,6 +23,7 @@ export function DashboardPage() {
 			isRoot
 			title={t("dashboard.title")}
 			palette={firstSong ? getSongPalette(firstSong) : brandPalette}
+			headerActions={<NotificationBell />}
 		>
 			<QueryScrollView query={query}>
 				<PaymentSetupBanner />

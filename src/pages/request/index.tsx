@@ -12,6 +12,7 @@ import { HeaderActions } from "./header-actions";
 import { OfferReview } from "./offer-review";
 import { Overview, OverviewSkeleton } from "./overview";
 import { ProofReview } from "./proof-review";
+import { useStatusAnnouncement } from "./use-status-announcement";
 
 const BODIES = {
 	offerReview: OfferReview,
@@ -33,12 +34,15 @@ export function RequestPage() {
 	const { t } = useTranslation();
 	const viewer = useRole();
 	const { query, request, detail } = useRouteRequest();
+	useStatusAnnouncement(request);
 	const bodyName = getBodyName(request, viewer);
 	const Body = BODIES[bodyName];
 	const hasActions = request && getActionLayout(request).primary !== undefined;
 
 	return (
+		// The key scrolls back to the top when an action replaces the body.
 		<Screen
+			key={bodyName}
 			title={t(`requests.titles.${bodyName}`)}
 			palette={request && getSongPalette(request.song)}
 			headerActions={request && <HeaderActions request={request} />}

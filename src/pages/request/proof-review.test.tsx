@@ -1,9 +1,10 @@
-import { screen } from "@testing-library/react-native";
+import { screen, waitFor } from "@testing-library/react-native";
 import { openBrowserAsync } from "expo-web-browser";
+import { AccessibilityInfo } from "react-native";
 import { createDeal } from "~test/factories/request";
 import { createProofInReview } from "~test/factories/request-situation";
 import { createOwner } from "~test/factories/user";
-import { findButton, renderRequest } from "~test/flows/request";
+import { findButton, pressButtons, renderRequest } from "~test/flows/request";
 
 it("opens a labelled link in the browser", async () => {
 	const url = "https://www.tiktok.com/@tessmoves/video/5101";
@@ -49,4 +50,17 @@ it("disables Approve and says why without a payment account", async () => {
 
 	expect(await findButton(/^Approve/)).toBeDisabled();
 	expect(await findButton(/payment setup|set up payment/i)).toBeVisible();
+});
+
+it("announces Paid once the payment has settled", async () => {
+	const { owner, request } = await createDeal({ status: "proof_submitted" });
+	const { actor } = await renderRequest(owner, request);
+
+	await pressButtons(actor, /^Approve/, /^Pay /);
+
+	await waitFor(() =>
+		expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(
+			"Paid",
+		),
+	);
 });

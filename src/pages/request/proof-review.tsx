@@ -10,6 +10,7 @@ import { ClockIcon } from "~/primitives/icons";
 import { Text } from "~/primitives/text";
 import { formatMoney } from "~/utils/format-number";
 import type { BodyProps } from "./body-props";
+import { DealResources } from "./deal-resources";
 import { RequestNotices } from "./notices/request-notices";
 import { PartyHeader } from "./party-header";
 import { ProofLinks } from "./proof-links";
@@ -39,6 +40,7 @@ export function ProofReview(props: BodyProps) {
 				<Notice icon={ClockIcon} title={deadline} message={consequence} />
 			)}
 			<ContentRequirementsCard requirements={request.contentRequirements} />
+			{detail && <DealResources request={detail} />}
 			<Timeline hasTitle {...props} />
 		</>
 	);
