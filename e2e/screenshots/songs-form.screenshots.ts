@@ -42,7 +42,7 @@ test("Upload New Song", async ({ openApp }) => {
 	await expect(page.getByText("The limit is 20 MB")).toBeVisible();
 	await captureNarrowScreen(page, "upload-song");
 
-	await chooseAudio(page, "Long Way Home (master).mp3", 5 * MEGABYTE);
+	await chooseAudio(page, "Long Way Home.mp3", 5 * MEGABYTE);
 	await chooseFile(page, /Choose cover/, getCoverFile("long-way-home"));
 	await page.getByLabel("Title").fill("Long Way Home");
 	await page.getByLabel("Artist name").fill("Mara Voss");

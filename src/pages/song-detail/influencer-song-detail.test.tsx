@@ -111,6 +111,17 @@ it("says that a hidden song is not here", async () => {
 	).toBeOnTheScreen();
 });
 
+it("opens a chat with the owner", async () => {
+	const owner = await createOwner({ fullName: "Mara Voss" });
+	const { actor } = await openSong(await createSong(owner));
+
+	await actor.press(await findButton("Message"));
+
+	expect(
+		await screen.findByRole("heading", { name: "Mara Voss" }),
+	).toBeOnTheScreen();
+});
+
 it("offers a report in its menu", async () => {
 	const { actor } = await openSong(await createSong(await createOwner()));
 

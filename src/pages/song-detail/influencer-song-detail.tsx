@@ -2,6 +2,7 @@ import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
 import { type Song, useSongQuery } from "~/api/song";
 import { ContentRequirementsCard } from "~/components/content-requirements-card";
+import { MessageButton } from "~/components/message-button";
 import { SafetyMenuButton } from "~/components/safety/safety-menu-button";
 import { ActionBar } from "~/components/screen/action-bar";
 import { QueryScrollView } from "~/components/screen/query-scroll-view";
@@ -21,7 +22,16 @@ export function InfluencerSongDetail({ songId }: { songId: string }) {
 		<Screen
 			scrolledTitle={song?.title}
 			palette={song && getSongPalette(song)}
-			headerActions={song && <HeaderActions song={song} />}
+			headerActions={
+				song && (
+					<SafetyMenuButton
+						user={song.owner}
+						relatedId={song.id}
+						label={song.title}
+						category="content"
+					/>
+				)
+			}
 			footer={song && <OfferBar song={song} />}
 		>
 			<QueryScrollView query={query}>
@@ -38,23 +48,16 @@ export function InfluencerSongDetail({ songId }: { songId: string }) {
 	);
 }
 
-function HeaderActions({ song }: { song: Song }) {
-	return (
-		<SafetyMenuButton
-			user={song.owner}
-			relatedId={song.id}
-			label={song.title}
-			category="content"
-		/>
-	);
-}
-
 function OfferBar({ song }: { song: Song }) {
 	const { t } = useTranslation();
+	const messageButton = (
+		<MessageButton participantId={song.ownerId} size="regular" />
+	);
 	if (song.openRequestId) {
 		return (
 			<ActionBar
 				note={t("songs.detail.openRequestNote")}
+				secondary={messageButton}
 				primary={
 					<Button
 						label={t("songs.detail.viewRequest")}
@@ -67,6 +70,7 @@ function OfferBar({ song }: { song: Song }) {
 	return (
 		<ActionBar
 			note={song.active ? undefined : t("songs.detail.noOffersNote")}
+			secondary={messageButton}
 			primary={
 				<WriteButton
 					label={t("songs.detail.makeOffer")}
