@@ -21,6 +21,9 @@ type Fixtures = {
 	openApp: (options?: AppOptions) => Promise<Page>;
 };
 
+/** The status bar and home indicator of a 390 x 844 phone. */
+const SAFE_AREA_INSETS = { top: 47, bottom: 34 };
+
 /** Chromium logs every refused request and dropped socket, which tests cause on purpose. */
 const NETWORK_LOG_PATTERN =
 	/^(Failed to load resource|WebSocket connection to)/;
@@ -51,6 +54,10 @@ export const test = baseTest.extend<Fixtures>({
 				});
 				contexts.push(context);
 				const page = await context.newPage();
+				const devTools = await context.newCDPSession(page);
+				await devTools.send("Emulation.setSafeAreaInsetsOverride", {
+					insets: SAFE_AREA_INSETS,
+				});
 				page.on("pageerror", (error) => pageErrors.push(String(error.stack)));
 				page.on("console", (message) => {
 					if (

@@ -78,7 +78,7 @@ test("Password reset", async ({ openApp }) => {
 	await captureScreen(page, "reset-password");
 	await captureNarrowScreen(page, "reset-password");
 
-	await page.getByLabel("New password").fill(TEST_PASSWORD);
+	await page.getByLabel("New password", { exact: true }).fill(TEST_PASSWORD);
 	await page.getByLabel("Confirm password").fill(TEST_PASSWORD);
 	await page.getByRole("button", { name: "Set new password" }).click();
 	await expect(page.getByText(/wrong or has expired/)).toBeVisible();

@@ -46,7 +46,8 @@ export function ToastHost() {
 
 const styles = StyleSheet.create((theme) => ({
 	card: {
-		maxWidth: "90%",
+		alignSelf: "stretch",
+		marginHorizontal: theme.spacing.sm,
 		flexDirection: "row",
 		alignItems: "center",
 		gap: theme.spacing.sm,

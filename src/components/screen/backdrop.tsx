@@ -17,9 +17,9 @@ export const Backdrop = memo(function Backdrop({
 	const { backdrop } = useUnistyles().theme;
 	const idPrefix = useId();
 	const gradients = [
-		{ id: `${idPrefix}c`, color: third, x: 0.4, y: 0.95, radius: 0.95 },
-		{ id: `${idPrefix}b`, color: second, x: 1, y: 0.14, radius: 0.8 },
-		{ id: `${idPrefix}a`, color: first, x: 0, y: 0, radius: 0.7 },
+		{ id: `${idPrefix}c`, color: third, x: 0.3, y: 1.4, radius: 1.15 },
+		{ id: `${idPrefix}b`, color: second, x: 1.1, y: 0.1, radius: 0.95 },
+		{ id: `${idPrefix}a`, color: first, x: -0.05, y: -0.05, radius: 0.8 },
 	].map((gradient) => ({
 		...gradient,
 		color: clampLuminance(gradient.color, backdrop.luminance),

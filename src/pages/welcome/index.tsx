@@ -1,6 +1,7 @@
 import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
 import { ScrollView, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { StyleSheet } from "react-native-unistyles";
 import { Notice } from "~/components/notice";
 import { BrandMark } from "~/primitives/brand-mark";
@@ -13,6 +14,7 @@ import { CoverCollage } from "./cover-collage";
 
 export function WelcomePage() {
 	const { t } = useTranslation();
+	const insets = useSafeAreaInsets();
 	const sessionEndReason = useSessionEndReason();
 	return (
 		<ScrollView
@@ -21,7 +23,7 @@ export function WelcomePage() {
 			contentContainerStyle={{ flexGrow: 1 }}
 		>
 			<CoverCollage />
-			<View style={styles.content}>
+			<View style={styles.content(insets.bottom)}>
 				<View style={styles.brand}>
 					<Icon source={BrandMark} size={32} />
 					<Text variant="heading">{t("common.appName")}</Text>
@@ -56,13 +58,13 @@ export function WelcomePage() {
 	);
 }
 
-const styles = StyleSheet.create((theme, runtime) => ({
+const styles = StyleSheet.create((theme) => ({
 	page: { backgroundColor: theme.colors.background },
-	content: {
+	content: (bottomInset: number) => ({
 		gap: 12,
 		padding: theme.spacing.md,
-		paddingBottom: runtime.insets.bottom + theme.spacing.md,
-	},
+		paddingBottom: bottomInset + theme.spacing.md,
+	}),
 	brand: { flexDirection: "row", alignItems: "center", gap: theme.spacing.sm },
 	actions: { gap: theme.spacing.sm, paddingTop: theme.spacing.lg },
 }));
