@@ -1,4 +1,5 @@
 import type { Page } from "@playwright/test";
+import { createChat } from "~test/factories/chat";
 import { createDeal } from "~test/factories/request";
 import {
 	createInfluencer,
@@ -92,6 +93,20 @@ test("My Profile of a new account", async ({ openApp }) => {
 
 	await page.context().setOffline(true);
 	await captureScreen(page, "my-profile--offline");
+});
+
+test("Sign Out with an unsent message", async ({ openApp }) => {
+	const { influencer, location } = await createChat();
+	const page = await openApp({ user: influencer, location });
+	await page.getByRole("textbox", { name: "Message" }).fill("Filming tonight.");
+	await page.context().setOffline(true);
+	await expect(page.getByText(/^Offline/).last()).toBeVisible();
+	await getButton(page, "Send").click();
+	await getButton(page, "Back").click();
+	await page.getByRole("tab", { name: "Profile" }).click();
+	await getButton(page, "Sign Out").click();
+	await expect(getButton(page, "Discard and sign out")).toBeVisible();
+	await captureScreen(page, "my-profile--sign-out");
 });
 
 test("Profiles with a long name", async ({ openApp }) => {

@@ -1,5 +1,5 @@
 import { fireEvent, screen, waitFor } from "@testing-library/react-native";
-import { getCoverFile } from "~test/factories/file";
+import { appendFile, getCoverFile } from "~test/factories/file";
 import { createInfluencer, type TestUser } from "~test/factories/user";
 import { renderApp } from "~test/render-app";
 
@@ -162,6 +162,20 @@ it("uploads a picked photo", async () => {
 	await pressButton("Save");
 
 	expect((await getSavedUser(user)).photoUrl).toMatch(/^http/);
+});
+
+it("removes a saved photo", async () => {
+	const user = await createInfluencer();
+	const form = new FormData();
+	await appendFile(form, "photo", getCoverFile());
+	const { photoId } = await user.api.upload("/users/me/photo", form);
+	await user.api.patch("/users/me", { body: { photoId } });
+	const { pressButton } = await openEditProfile(user);
+
+	await pressButton("Remove photo");
+	await pressButton("Save");
+
+	expect((await getSavedUser(user)).photoUrl).toBeNull();
 });
 
 it("offers Settings when photo access is denied", async () => {

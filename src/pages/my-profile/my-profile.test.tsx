@@ -1,5 +1,6 @@
 import { act, screen, waitFor } from "@testing-library/react-native";
 import { getThemePreference } from "~/theme/preference";
+import { createChat } from "~test/factories/chat";
 import { createInfluencer, createOwner } from "~test/factories/user";
 import { renderApp } from "~test/render-app";
 
@@ -127,6 +128,39 @@ describe("Sign Out", () => {
 
 		expect(await findButton("Sign in")).toBeOnTheScreen();
 		expect(device.tokenStorage.read()).toBeNull();
+	});
+
+	async function pressSignOutWithUnsentMessage() {
+		const chat = await createChat();
+		const app = await renderApp({
+			user: chat.influencer,
+			location: chat.location,
+		});
+		const input = await screen.findByLabelText("Message");
+		act(() => app.network.goOffline());
+		await app.actor.paste(input, "Filming tonight.");
+		await app.actor.press(await findButton("Send"));
+		await app.actor.press(await findButton("Back"));
+		await app.actor.press(await screen.findByRole("tab", { name: "Profile" }));
+		await app.actor.press(await findButton("Sign Out"));
+		await screen.findByText(/^1 message hasn't been sent/);
+		return app;
+	}
+
+	it("keeps the session when discarding an unsent message is canceled", async () => {
+		const { actor, device } = await pressSignOutWithUnsentMessage();
+
+		await actor.press(await findButton("Cancel"));
+
+		expect(device.tokenStorage.read()).not.toBeNull();
+	});
+
+	it("signs out when discarding an unsent message is confirmed", async () => {
+		const { actor } = await pressSignOutWithUnsentMessage();
+
+		await actor.press(await findButton("Discard and sign out"));
+
+		expect(await findButton("Sign in")).toBeOnTheScreen();
 	});
 
 	it("stays available when the profile fails to load", async () => {

@@ -1,5 +1,6 @@
 import { focusManager } from "@tanstack/react-query";
 import { act, screen, waitFor } from "@testing-library/react-native";
+import { deviceLocale } from "~/utils/locale";
 import {
 	createInfluencer,
 	createOwner,
@@ -74,6 +75,20 @@ it("creates the payout account in the chosen country", async () => {
 	expect(await user.api.post("/payment-account/refresh")).toMatchObject({
 		country: "DE",
 	});
+});
+
+it("requires a country when payouts do not reach the device's region", async () => {
+	const regionCode = jest.replaceProperty(deviceLocale, "regionCode", "JP");
+	const { actor } = await renderSetup(
+		await createInfluencer({ paymentOutcome: "none" }),
+	);
+
+	await actor.press(await findButton("Set up payouts"));
+
+	expect(await screen.findByRole("alert")).toHaveTextContent(
+		"Choose the country of your bank.",
+	);
+	regionCode.restore();
 });
 
 it("reopens the hosted page to change bank details", async () => {

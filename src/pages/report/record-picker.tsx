@@ -3,9 +3,11 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
+import { getConversationsQuery } from "~/api/conversation";
 import { getRequestsQuery } from "~/api/request";
 import { getBrowseQuery, mySongsQuery } from "~/api/song";
 import { ChipGroup } from "~/components/chip-group";
+import { Avatar } from "~/components/image/avatar";
 import { Cover } from "~/components/image/cover";
 import { ListRow } from "~/components/item/list-row";
 import { getReportSubject } from "~/components/request/report-subject";
@@ -17,7 +19,7 @@ import { formatMoney } from "~/utils/format-number";
 import { RecordList } from "./record-list";
 import type { RelatedRecord } from "./schema";
 
-const RECORD_KINDS = ["requests", "songs"] as const;
+const RECORD_KINDS = ["requests", "songs", "chats"] as const;
 type RecordKind = (typeof RECORD_KINDS)[number];
 
 type Props = { onPick: (record: RelatedRecord) => void };
@@ -38,6 +40,7 @@ export function RecordPicker({ onPick }: Props) {
 			/>
 			{kind === "requests" && <RequestList onPick={onPick} />}
 			{kind === "songs" && <SongList onPick={onPick} />}
+			{kind === "chats" && <ChatList onPick={onPick} />}
 		</View>
 	);
 }
@@ -85,6 +88,27 @@ function SongList({ onPick }: Props) {
 					onPress={() => onPick({ id: song.id, label: song.title })}
 				/>
 			)}
+		/>
+	);
+}
+
+function ChatList({ onPick }: Props) {
+	const { t } = useTranslation();
+	const query = useInfiniteQuery(getConversationsQuery());
+	return (
+		<RecordList
+			query={query}
+			renderItem={({ id, participant }) => {
+				const name = participant.fullName;
+				const label = t("safety.report.chatLabel", { name });
+				return (
+					<ListRow
+						leading={<Avatar user={participant} />}
+						title={name}
+						onPress={() => onPick({ id, label })}
+					/>
+				);
+			}}
 		/>
 	);
 }

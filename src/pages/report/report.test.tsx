@@ -1,5 +1,6 @@
 import { randomUUID } from "node:crypto";
 import { fireEvent, screen, within } from "@testing-library/react-native";
+import { createChat } from "~test/factories/chat";
 import { createDeal } from "~test/factories/request";
 import { createOwner, type TestUser } from "~test/factories/user";
 import { renderApp } from "~test/render-app";
@@ -70,6 +71,20 @@ it.each([
 	await pressButton("Submit");
 
 	expect(await getSavedRelatedId(deal.owner)).toBe(deal[recordName].id);
+});
+
+it("saves a conversation picked under Chats", async () => {
+	const { influencer, conversation } = await createChat({
+		ownerTexts: ["Hello"],
+	});
+	const { actor, pressButton } = await fillReport(influencer);
+
+	await pressButton(/^Choose a request/);
+	await actor.press(await screen.findByRole("radio", { name: "Chats" }));
+	await pressButton(/Mara Voss/);
+	await pressButton("Submit");
+
+	expect(await getSavedRelatedId(influencer)).toBe(conversation.id);
 });
 
 it("saves no record after the picked one is removed", async () => {

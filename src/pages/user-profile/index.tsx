@@ -3,6 +3,7 @@ import { useLocalSearchParams } from "expo-router";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { getProfileQuery } from "~/api/profile";
+import { MessageButton } from "~/components/message-button";
 import { Notice } from "~/components/notice";
 import { ProfileHeader } from "~/components/profile/profile-header";
 import { TrackRecord } from "~/components/profile/track-record";
@@ -19,9 +20,13 @@ import { generatePalette } from "~/theme/palettes";
 export function UserProfilePage() {
 	const { t } = useTranslation();
 	const { id } = useLocalSearchParams<{ id: string }>();
-	const isOwnProfile = useSession()?.userId === id;
+	const session = useSession();
+	const isOwnProfile = session?.userId === id;
 	const profileQuery = useQuery(getProfileQuery(id));
 	const profile = profileQuery.data;
+	// A conversation is always between a song owner and an influencer.
+	const canMessage =
+		profile && !profile.isBlocked && profile.role !== session?.role;
 	const subtitle =
 		profile &&
 		t("profile.public.memberSince", {
@@ -55,6 +60,7 @@ export function UserProfilePage() {
 						action={<UnblockButton user={profile} />}
 					/>
 				)}
+				{canMessage && <MessageButton participantId={id} size="regular" />}
 				<TrackRecord statistics={profile?.userStatistics} />
 				{profile && profile.socialAccounts.length > 0 && (
 					<View>

@@ -61,6 +61,18 @@ it("shows an owner's track record", async () => {
 	expect(screen.getByText("Under an hour")).toBeOnTheScreen();
 });
 
+it("opens the chat with the user", async () => {
+	const { owner, influencer } = await createDeal();
+	const { actor } = await renderApp({
+		user: owner,
+		location: `/users/${influencer.id}`,
+	});
+
+	await actor.press(await findButton("Message"));
+
+	expect(await findButton("Send")).toBeOnTheScreen();
+});
+
 it("blocks the user after a confirmation", async () => {
 	const { actor, user, influencer } = await openInfluencerProfile();
 
