@@ -1,0 +1,33 @@
+import { cleanupAsync, screen } from "@testing-library/react-native";
+import { createDeal } from "../factories/request";
+import {
+	fillField,
+	findButton,
+	pressButtons,
+	renderRequest,
+} from "../flows/request";
+import { renderApp } from "../render-app";
+
+it("blocks an http link, and notifies the owner of an https one", async () => {
+	const { owner, influencer, request } = await createDeal({
+		status: "accepted",
+	});
+	const { actor, network } = await renderRequest(influencer, request);
+	await pressButtons(actor, "Submit Proof");
+
+	await fillField(actor, "Link 1", "http://www.tiktok.com/@jules/video/707");
+	await pressButtons(actor, "Send proof");
+
+	expect(await screen.findByRole("alert")).toHaveTextContent(
+		"Links must start with https://",
+	);
+	expect(network.countRequests("POST /requests/:id/proofs")).toBe(0);
+
+	await fillField(actor, "Link 1", "https://www.tiktok.com/@jules/video/707");
+	await pressButtons(actor, "Send proof");
+
+	expect(await screen.findByText("In review")).toBeVisible();
+	await cleanupAsync();
+	await renderApp({ user: owner, location: "/notifications" });
+	expect(await findButton(/Jules Park submitted proof/)).toBeVisible();
+});
