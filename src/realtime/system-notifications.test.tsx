@@ -26,7 +26,7 @@ it("shows a new offer with the path of its request", async () => {
 		expect(notifications.shown).toMatchObject([
 			{
 				title: "Jules Park made an offer",
-				body: "Low Tide · $80.00",
+				body: "$80.00 · Low Tide",
 				path: `/requests/${offer.id}`,
 			},
 		]),

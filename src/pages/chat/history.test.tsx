@@ -1,5 +1,5 @@
 import { randomUUID } from "node:crypto";
-import { screen, waitFor } from "@testing-library/react-native";
+import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { getStringAsync } from "expo-clipboard";
 import { openBrowserAsync } from "expo-web-browser";
 import { createChat, sendMessages } from "~test/factories/chat";
@@ -105,18 +105,19 @@ it("shows the cached messages on an offline start", async () => {
 	).toBeOnTheScreen();
 });
 
-it("loads the messages before the newest 50", async () => {
-	const { actor } = await openChat(createTexts(52));
+it("offers to load the earlier messages again after a failure", async () => {
+	const { actor, network } = await openChat(createTexts(52));
+	await network.waitForSocket();
+	network.failRoute(MESSAGES_ROUTE);
+	fireEvent(screen.getByText("Line 52"), "startReached");
+	const button = await screen.findByRole("button", {
+		name: "Load earlier messages",
+	});
+	network.restoreRoute(MESSAGES_ROUTE);
 
-	await actor.press(
-		screen.getByRole("button", { name: "Load earlier messages" }),
-	);
+	await actor.press(button);
 
-	await waitFor(() =>
-		expect(
-			screen.queryByRole("button", { name: "Load earlier messages" }),
-		).toBeNull(),
-	);
+	await waitFor(() => expect(button).not.toBeOnTheScreen());
 });
 
 it("opens an https link in the browser", async () => {

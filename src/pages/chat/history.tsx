@@ -18,7 +18,8 @@ import {
 	type QueryState,
 	RefreshErrorNotice,
 } from "~/components/states/query-state";
-import { WriteButton } from "~/components/write-button";
+import { useIsOffline } from "~/hooks/offline";
+import { Button } from "~/primitives/button";
 import { MessageIcon } from "~/primitives/icons";
 import { useOutboxEntries, useRealtime } from "~/realtime/context";
 import { ChatSkeleton } from "./chat-skeleton";
@@ -40,15 +41,14 @@ function useOlderMessages(conversationId: string, messages: Message[] = []) {
 		() => () => trimCachedMessages(queryClient, conversationId),
 		[queryClient, conversationId],
 	);
-	const hasOlder = hasOlderMessages(messages);
 
 	function loadOlder() {
-		if (hasOlder && !isPending) {
+		if (hasOlderMessages(messages) && !isPending) {
 			mutate();
 		}
 	}
 
-	return { hasOlder, isPending, isError, loadOlder };
+	return { isPending, isError, loadOlder };
 }
 
 /** The body of the chat, in each of its states. */
@@ -56,6 +56,7 @@ export function History({ conversationId, conversationQuery }: Props) {
 	const { t } = useTranslation();
 	const { topInset } = useScreenLayout();
 	const { userId } = useRealtime().session;
+	const isOffline = useIsOffline();
 	const outboxEntries = useOutboxEntries();
 	const messagesQuery = useQuery(getMessagesQuery(conversationId));
 	const conversation = conversationQuery.data;
@@ -108,24 +109,40 @@ export function History({ conversationId, conversationQuery }: Props) {
 			<MessageList
 				rows={rows}
 				participantName={name}
-				onStartReached={older.isError ? undefined : older.loadOlder}
-				header={
-					older.hasOlder ? (
-						<WriteButton
-							variant="plain"
-							size="small"
-							label={t("messages.chat.loadOlder")}
-							isLoading={older.isPending}
-							onPress={older.loadOlder}
-						/>
-					) : null
-				}
+				onStartReached={older.loadOlder}
 			/>
+			{(older.isPending || older.isError) && !isOffline && (
+				<View style={styles.olderStatus}>
+					<Button
+						variant="plain"
+						size="small"
+						label={t(
+							older.isError ? "messages.chat.loadOlder" : "common.loading",
+						)}
+						isLoading={older.isPending}
+						onPress={older.loadOlder}
+					/>
+				</View>
+			)}
 		</View>
 	);
 }
 
 const styles = StyleSheet.create((theme) => ({
-	history: (topInset: number) => ({ flex: 1, marginTop: topInset }),
+	history: (topInset: number) => ({
+		flex: 1,
+		marginTop: topInset,
+		borderTopWidth: 1,
+		borderTopColor: theme.colors.divider,
+	}),
+	// As a list header it would shift the messages when older ones take its space.
+	olderStatus: {
+		position: "absolute",
+		top: theme.spacing.sm,
+		alignSelf: "center",
+		borderRadius: theme.radius.round,
+		backgroundColor: theme.colors.raised,
+		boxShadow: `0 2px 10px ${theme.colors.shadow}`,
+	},
 	notice: { paddingHorizontal: theme.spacing.md },
 }));

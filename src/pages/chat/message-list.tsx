@@ -1,5 +1,5 @@
 import { FlashList, type FlashListRef } from "@shopify/flash-list";
-import { type ReactElement, useEffect, useRef, useState } from "react";
+import { useEffect, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import {
 	type NativeScrollEvent,
@@ -22,8 +22,7 @@ import { UnsentItem } from "./unsent-item";
 type Props = {
 	rows: ChatRow[];
 	participantName: string;
-	header: ReactElement | null;
-	onStartReached?: () => void;
+	onStartReached: () => void;
 };
 
 // Older pages are added without a jump, and a new message scrolls only a list that is at its end.
@@ -73,12 +72,7 @@ function ChatItem({
 	);
 }
 
-export function MessageList({
-	rows,
-	participantName,
-	header,
-	onStartReached,
-}: Props) {
+export function MessageList({ rows, participantName, onStartReached }: Props) {
 	const { t } = useTranslation();
 	const listRef = useRef<FlashListRef<ChatRow>>(null);
 	const [isFarFromEnd, setIsFarFromEnd] = useState(false);
@@ -113,7 +107,6 @@ export function MessageList({
 				)}
 				renderScrollComponent={ChatScrollView}
 				maintainVisibleContentPosition={SCROLL_ANCHORING}
-				ListHeaderComponent={header}
 				onStartReached={onStartReached}
 				onStartReachedThreshold={1}
 				onScroll={handleScroll}

@@ -13,6 +13,7 @@ import { Button } from "~/primitives/button";
 import { MessagesIcon } from "~/primitives/icons";
 import { SearchField } from "~/primitives/search-field";
 import { useOutboxEntries, useRealtime } from "~/realtime/context";
+import { brandPalette } from "~/theme/palettes";
 import { cleanText } from "~/utils/input/text";
 import { ConversationRow } from "./conversation-row";
 
@@ -58,6 +59,7 @@ export function MessagesPage() {
 		<Screen
 			isRoot
 			title={t("messages.title")}
+			palette={brandPalette}
 			offlineMessage={t("messages.chat.offline")}
 		>
 			<PagedList

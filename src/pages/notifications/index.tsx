@@ -21,6 +21,7 @@ import { WriteButton } from "~/components/write-button";
 import { BellIcon } from "~/primitives/icons";
 import { showErrorToast } from "~/primitives/toast";
 import { useRealtime } from "~/realtime/context";
+import { brandPalette } from "~/theme/palettes";
 import { getErrorMessage } from "~/utils/error-message";
 import { NotificationRow } from "./notification-row";
 import { PermissionNotice } from "./permission-notice";
@@ -70,6 +71,7 @@ export function NotificationsPage() {
 		<Screen
 			isRoot={role === "owner"}
 			title={t("notifications.title")}
+			palette={brandPalette}
 			headerActions={<MarkAllReadButton />}
 		>
 			<PagedList

@@ -30,7 +30,8 @@ export function NotificationRow({ notification, userRole, onPress }: Props) {
 		<ListRow
 			title={title}
 			subtitle={body}
-			lineCount={3}
+			// The event comes after the name, so the title is never cut.
+			lineCount={0}
 			label={[!read && t("notifications.unread"), title, body, timeText]
 				.filter(Boolean)
 				.join(", ")}

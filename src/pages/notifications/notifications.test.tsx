@@ -46,7 +46,7 @@ it("names the person, the song and the amount of an unread event", async () => {
 	const { row } = await openWithOffer();
 
 	expect(row).toHaveAccessibleName(
-		/^Unread, Jules Park made an offer, Low Tide · \$80\.00/,
+		/^Unread, Jules Park made an offer, \$80\.00 · Low Tide/,
 	);
 });
 

@@ -1,0 +1,33 @@
+import { screen } from "@testing-library/react-native";
+import { createDeal } from "~test/factories/request";
+import { renderApp } from "~test/render-app";
+
+async function openOfferReview() {
+	const { owner, request } = await createDeal();
+	const app = await renderApp({
+		user: owner,
+		location: `/requests/${request.id}`,
+	});
+	const button = await screen.findByRole("button", { name: "Message" });
+	return { ...app, button };
+}
+
+it("starts a chat with the other party of a request", async () => {
+	const { actor, button } = await openOfferReview();
+
+	await actor.press(button);
+
+	expect(await screen.findByText("Say hello")).toBeOnTheScreen();
+	expect(screen.getByRole("heading", { name: "Jules Park" })).toBeOnTheScreen();
+});
+
+it("says that a new chat needs a connection", async () => {
+	const { actor, network, button } = await openOfferReview();
+	network.goOffline();
+
+	await actor.press(button);
+
+	expect(
+		await screen.findByText(/Reconnect to start this chat/),
+	).toBeOnTheScreen();
+});
