@@ -31,6 +31,7 @@ import { RequestModule } from "./request/request.module";
 import { Settings } from "./settings/settings";
 import { SettingsModule } from "./settings/settings.module";
 import { SongModule } from "./song/song.module";
+import { SongRemovalModule } from "./song-removal/song-removal.module";
 import { StatementModule } from "./statement/statement.module";
 import { UserModule } from "./user/user.module";
 
@@ -63,6 +64,7 @@ export type AppDependencies = {
 		StatementModule,
 		AdminModule,
 		SongModule,
+		SongRemovalModule,
 		RequestModule,
 		ProofModule,
 		FeeModule,

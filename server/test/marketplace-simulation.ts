@@ -12,6 +12,7 @@ import type {
 	UserTransitionInput,
 } from "../src/request/transition/transition";
 import { SongService } from "../src/song/song.service";
+import { SongRemovalService } from "../src/song-removal/song-removal.service";
 import { advanceTime, sendDueReminder } from "./advance-time";
 import {
 	applyCommand,
@@ -144,7 +145,7 @@ export class MarketplaceSimulation {
 	}
 
 	private async replaceSong(song: TestSong): Promise<void> {
-		await this.app.get(SongService).deleteSong(song.owner.id, song.id);
+		await this.app.get(SongRemovalService).deleteSong(song.owner.id, song.id);
 		this.songs[this.songs.indexOf(song)] = await createSong(this.app, {
 			owner: song.owner,
 			budgetCents: 20_000,

@@ -1,12 +1,12 @@
 import { Module } from "@nestjs/common";
 import { AuthModule } from "../auth/auth.module";
 import { RequestModule } from "../request/request.module";
-import { SongModule } from "../song/song.module";
+import { SongRemovalModule } from "../song-removal/song-removal.module";
 import { AccountDeletionController } from "./account-deletion.controller";
 import { AccountDeletionService } from "./account-deletion.service";
 
 @Module({
-	imports: [AuthModule, SongModule, RequestModule],
+	imports: [AuthModule, SongRemovalModule, RequestModule],
 	controllers: [AccountDeletionController],
 	providers: [AccountDeletionService],
 })

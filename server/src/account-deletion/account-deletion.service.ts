@@ -1,12 +1,13 @@
 import { Injectable } from "@nestjs/common";
-import { and, eq, inArray, isNull, sql } from "drizzle-orm";
+import { and, eq, inArray, sql } from "drizzle-orm";
 import { Clock } from "../clock/clock";
 import { Database, type Transaction } from "../database/database";
 import { JobTask } from "../job/job-task.decorator";
 import { requests } from "../request/request.table";
 import { RequestTransitionService } from "../request/transition/request-transition.service";
-import { SongService } from "../song/song.service";
 import { songs } from "../song/song.table";
+import { SongRemovalService } from "../song-removal/song-removal.service";
+import { lockUsers } from "../user/lock-users";
 import { type User, users } from "../user/user.table";
 import { AccountHasOpenDealsException } from "./account-deletion.exceptions";
 import { eraseUserData, isRequestOf } from "./erase-user-data";
@@ -16,7 +17,7 @@ export class AccountDeletionService {
 	constructor(
 		private readonly database: Database,
 		private readonly clock: Clock,
-		private readonly songService: SongService,
+		private readonly songRemovalService: SongRemovalService,
 		private readonly transitionService: RequestTransitionService,
 	) {}
 
@@ -29,16 +30,9 @@ export class AccountDeletionService {
 	@JobTask("delete_account")
 	deleteAccount({ userId }: { userId: string }): Promise<void> {
 		return this.database.transaction(async (transaction) => {
+			const [user] = await lockUsers(transaction, [userId]);
 			// Every transition needs its song's lock, so none can start a deal now.
 			await lockSongs(transaction, userId);
-			const [user] = await transaction
-				.select()
-				.from(users)
-				.where(and(eq(users.id, userId), isNull(users.deletedAt)))
-				.for("update");
-			if (!user) {
-				return;
-			}
 			const openRequests = await listOpenRequests(transaction, userId);
 			const openDeals = openRequests
 				.filter(({ deal }) => deal.status !== "offered")
@@ -47,22 +41,15 @@ export class AccountDeletionService {
 				throw new AccountHasOpenDealsException(userId, openDeals);
 			}
 			if (user.role === "owner") {
-				await this.removeSongs(transaction, userId);
+				await this.songRemovalService.removeSongs(
+					transaction,
+					eq(songs.ownerId, userId),
+				);
 			} else {
 				await this.withdrawOffers(transaction, user, openRequests);
 			}
 			await eraseUserData(transaction, user, this.clock.now());
 		});
-	}
-
-	private async removeSongs(transaction: Transaction, ownerId: string) {
-		const rows = await transaction
-			.select({ id: songs.id })
-			.from(songs)
-			.where(and(eq(songs.ownerId, ownerId), isNull(songs.deletedAt)));
-		for (const { id } of rows) {
-			await this.songService.removeSong(transaction, id);
-		}
 	}
 
 	private async withdrawOffers(

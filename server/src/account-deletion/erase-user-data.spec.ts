@@ -180,6 +180,18 @@ describe.each([
 	});
 });
 
+it("keeps the owner's brief on the request of a deleted influencer", async () => {
+	const song = await createSong(app, {
+		contentRequirements: { brief: "Use the chorus" },
+	});
+	const request = await createRequest(app, { song, status: "paid" });
+
+	await deleteAccount(request.influencer);
+
+	const { contentRequirements } = await getRequest(app, request);
+	expect(contentRequirements.brief).toBe("Use the chorus");
+});
+
 it("deletes the files of a song", async () => {
 	const owner = await createOwner(app);
 	const { body } = await app

@@ -82,13 +82,14 @@ async function eraseSongs(transaction: Transaction, user: User) {
 			artist: DELETED_USER_NAME,
 			coverBlurhash: null,
 			coverColors: [],
-			contentRequirements: withoutOwnerText(songs.contentRequirements),
+			contentRequirements: removeOwnerText(songs.contentRequirements),
 		})
 		.where(eq(songs.ownerId, user.id));
 }
 
 /** Both parties' notes go, because either can name the user. */
 async function eraseRequests(transaction: Transaction, user: User) {
+	const isInfluencer = user.role === "influencer";
 	const requestIds = transaction
 		.select({ id: requests.id })
 		.from(requests)
@@ -98,7 +99,9 @@ async function eraseRequests(transaction: Transaction, user: User) {
 		.set({
 			note: null,
 			declineReason: null,
-			contentRequirements: withoutOwnerText(requests.contentRequirements),
+			contentRequirements: isInfluencer
+				? undefined
+				: removeOwnerText(requests.contentRequirements),
 		})
 		.where(isRequestOf(user.id));
 	await transaction
@@ -110,7 +113,6 @@ async function eraseRequests(transaction: Transaction, user: User) {
 				isNotNull(requestEvents.declineReason),
 			),
 		);
-	const isInfluencer = user.role === "influencer";
 	await transaction
 		.update(proofs)
 		.set({ note: null, links: isInfluencer ? [] : undefined })
@@ -169,7 +171,7 @@ function selectRelatedIds(user: User): SQL {
 	)`;
 }
 
-function withoutOwnerText(contentRequirements: SQLWrapper): SQL {
+function removeOwnerText(contentRequirements: SQLWrapper): SQL {
 	return sql`${contentRequirements} || '{"brief": null, "soundUrl": null}'`;
 }
 

@@ -1,7 +1,10 @@
 import { Module } from "@nestjs/common";
 import { PaymentModule } from "../payment/payment.module";
-import { SongModule } from "../song/song.module";
+import { SongRemovalModule } from "../song-removal/song-removal.module";
 import { AdminService } from "./admin.service";
 
-@Module({ imports: [PaymentModule, SongModule], providers: [AdminService] })
+@Module({
+	imports: [PaymentModule, SongRemovalModule],
+	providers: [AdminService],
+})
 export class AdminModule {}

@@ -4,7 +4,8 @@ import { Database } from "../database/database";
 import { JobTask } from "../job/job-task.decorator";
 import { ResolutionService } from "../payment/resolution.service";
 import { InvalidStatusException } from "../request/request.exceptions";
-import { SongService } from "../song/song.service";
+import { songs } from "../song/song.table";
+import { SongRemovalService } from "../song-removal/song-removal.service";
 import { type AuditEntry, auditLog } from "./audit-log.table";
 
 /** Runs the console's actions that need the transition path or the provider. */
@@ -13,7 +14,7 @@ export class AdminService {
 	constructor(
 		private readonly database: Database,
 		private readonly resolutionService: ResolutionService,
-		private readonly songService: SongService,
+		private readonly songRemovalService: SongRemovalService,
 	) {}
 
 	/** Enqueued by `admin.enqueue_action`. The queue retries it when it throws. */
@@ -46,7 +47,10 @@ export class AdminService {
 		switch (action) {
 			case "remove_song":
 				await this.database.transaction((transaction) =>
-					this.songService.removeSong(transaction, recordId),
+					this.songRemovalService.removeSongs(
+						transaction,
+						eq(songs.id, recordId),
+					),
 				);
 				return "done";
 			case "pay_request":

@@ -1,9 +1,11 @@
 import { Injectable } from "@nestjs/common";
-import { eq } from "drizzle-orm";
+import { and, eq, isNull } from "drizzle-orm";
 import { Database, type Transaction } from "../database/database";
 import { FieldErrorsException } from "../exceptions/api-exception";
+import { lockUsers } from "../user/lock-users";
 import { users } from "../user/user.table";
 import type { AuthenticatedUser } from "./auth.decorators";
+import { InvalidTokenException } from "./auth.exceptions";
 import { ChangePasswordDto } from "./models/password.dto";
 import { hashPassword, verifyPassword } from "./password";
 import { SessionService } from "./session.service";
@@ -18,11 +20,14 @@ export class PasswordService {
 
 	/** @throws FieldErrorsException with `wrong_password` on `field`. */
 	async confirmPassword(userId: string, password: string, field: string) {
-		const [{ passwordHash }] = await this.database
+		const [user] = await this.database
 			.select({ passwordHash: users.passwordHash })
 			.from(users)
-			.where(eq(users.id, userId));
-		if (!(await verifyPassword(passwordHash, password))) {
+			.where(and(eq(users.id, userId), isNull(users.deletedAt)));
+		if (!user) {
+			throw new InvalidTokenException("accessToken");
+		}
+		if (!(await verifyPassword(user.passwordHash, password))) {
 			throw new FieldErrorsException({ [field]: "wrong_password" });
 		}
 	}
@@ -30,14 +35,15 @@ export class PasswordService {
 	async changePassword(user: AuthenticatedUser, dto: ChangePasswordDto) {
 		await this.confirmPassword(user.id, dto.currentPassword, "currentPassword");
 		const passwordHash = await hashPassword(dto.newPassword);
-		await this.database.transaction((transaction) =>
-			this.replaceCredentials(
+		await this.database.transaction(async (transaction) => {
+			await lockUsers(transaction, [user.id]);
+			await this.replaceCredentials(
 				transaction,
 				user.id,
 				passwordHash,
 				user.sessionId,
-			),
-		);
+			);
+		});
 	}
 
 	/** Sets the password, voids any reset code and ends the other sessions. */

@@ -1,5 +1,5 @@
 import { Injectable } from "@nestjs/common";
-import { and, desc, eq, isNull, ne, sql } from "drizzle-orm";
+import { and, desc, eq, sql } from "drizzle-orm";
 import { Clock } from "../clock/clock";
 import { Database } from "../database/database";
 import { RecordNotFoundException } from "../exceptions/api-exception";
@@ -7,6 +7,7 @@ import { MediaUrlService } from "../media/media-url.service";
 import { getNewestFirstBound } from "../pagination/cursor";
 import { PageQuery } from "../pagination/models/page-query.dto";
 import { toPage } from "../pagination/page";
+import { lockUsers } from "../user/lock-users";
 import { users } from "../user/user.table";
 import { blocks } from "./block.table";
 import { BlockedUserPageResponse } from "./models/block.response";
@@ -20,21 +21,16 @@ export class BlockService {
 	) {}
 
 	async blockUser(blockerId: string, blockedId: string): Promise<void> {
-		const userCount = await this.database.$count(
-			users,
-			and(
-				eq(users.id, blockedId),
-				ne(users.id, blockerId),
-				isNull(users.deletedAt),
-			),
-		);
-		if (userCount === 0) {
+		if (blockedId === blockerId) {
 			throw new RecordNotFoundException("other user", blockedId);
 		}
-		await this.database
-			.insert(blocks)
-			.values({ blockerId, blockedId, createdAt: this.clock.now() })
-			.onConflictDoNothing();
+		await this.database.transaction(async (transaction) => {
+			await lockUsers(transaction, [blockerId, blockedId]);
+			await transaction
+				.insert(blocks)
+				.values({ blockerId, blockedId, createdAt: this.clock.now() })
+				.onConflictDoNothing();
+		});
 	}
 
 	async unblockUser(blockerId: string, blockedId: string): Promise<void> {

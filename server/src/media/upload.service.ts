@@ -2,6 +2,7 @@ import { Injectable } from "@nestjs/common";
 import { eq } from "drizzle-orm";
 import { Clock } from "../clock/clock";
 import { Database } from "../database/database";
+import { lockUsers } from "../user/lock-users";
 import { encodeImage } from "./encode-image";
 import { type Media, media } from "./media.table";
 import {
@@ -54,10 +55,13 @@ export class UploadService {
 		values: NewMedia,
 		writeFiles: (id: string) => Promise<void>,
 	) {
-		const [row] = await this.database
-			.insert(media)
-			.values({ ...values, createdAt: this.clock.now() })
-			.returning();
+		const [row] = await this.database.transaction(async (transaction) => {
+			await lockUsers(transaction, [values.userId]);
+			return transaction
+				.insert(media)
+				.values({ ...values, createdAt: this.clock.now() })
+				.returning();
+		});
 		try {
 			await writeFiles(row.id);
 		} catch (error) {

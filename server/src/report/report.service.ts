@@ -2,10 +2,11 @@ import { Injectable } from "@nestjs/common";
 import { sql } from "drizzle-orm";
 import { conversationMembers } from "../chat/chat.table";
 import { Clock } from "../clock/clock";
-import { Database, type Executor } from "../database/database";
+import { Database, type Transaction } from "../database/database";
 import { FieldErrorsException } from "../exceptions/api-exception";
 import { requests } from "../request/request.table";
 import { songs } from "../song/song.table";
+import { lockUsers } from "../user/lock-users";
 import { users } from "../user/user.table";
 import { CreateReportDto } from "./models/create-report.dto";
 import { ReportResponse } from "./models/report.response";
@@ -18,18 +19,25 @@ export class ReportService {
 		private readonly clock: Clock,
 	) {}
 
-	async createReport(
+	createReport(userId: string, dto: CreateReportDto): Promise<ReportResponse> {
+		return this.database.transaction(async (transaction) => {
+			await lockUsers(transaction, [userId]);
+			if (
+				dto.relatedId &&
+				!(await isReportable(transaction, userId, dto.relatedId))
+			) {
+				throw new FieldErrorsException({ relatedId: "invalid" });
+			}
+			return this.insertReport(transaction, userId, dto);
+		});
+	}
+
+	async insertReport(
+		transaction: Transaction,
 		userId: string,
 		dto: CreateReportDto,
-		executor: Executor = this.database,
 	): Promise<ReportResponse> {
-		if (
-			dto.relatedId &&
-			!(await isReportable(executor, userId, dto.relatedId))
-		) {
-			throw new FieldErrorsException({ relatedId: "invalid" });
-		}
-		const [report] = await executor
+		const [report] = await transaction
 			.insert(issueReports)
 			.values({ ...dto, userId, createdAt: this.clock.now() })
 			.returning();
@@ -38,8 +46,12 @@ export class ReportService {
 }
 
 /** A hidden or deleted song can be reported too, as can a blocked user. */
-async function isReportable(executor: Executor, userId: string, id: string) {
-	const { rows } = await executor.execute(sql`
+async function isReportable(
+	transaction: Transaction,
+	userId: string,
+	id: string,
+) {
+	const { rows } = await transaction.execute(sql`
 		select from ${songs} where id = ${id}
 		union all select from ${users} where id = ${id}
 		union all select from ${requests} where id = ${id} and ${userId} in (owner_id, influencer_id)

@@ -8,6 +8,7 @@ import { Settings } from "../settings/settings";
 import { songs } from "../song/song.table";
 import { owners } from "../song/song-owner";
 import { isSongOffered } from "../song/song-visibility";
+import { lockUsers } from "../user/lock-users";
 import type { CreateRequestDto } from "./models/request.dto";
 import {
 	ActionBlockedException,
@@ -15,7 +16,6 @@ import {
 	OpenRequestExistsException,
 } from "./request.exceptions";
 import { requests } from "./request.table";
-import { influencers } from "./request-record";
 import { startOfferWait } from "./transition/request-changes";
 import { RequestTransitionService } from "./transition/request-transition.service";
 import type { TransitionCommand } from "./transition/transition";
@@ -33,19 +33,18 @@ export class RequestService {
 	/** The amount may exceed the remaining budget. Returns the request's ID. */
 	createOffer(influencerId: string, dto: CreateRequestDto): Promise<string> {
 		return this.database.transaction(async (transaction) => {
+			const [influencer] = await lockUsers(transaction, [influencerId]);
 			const [song] = await transaction
 				.select({
 					ownerId: songs.ownerId,
 					contentRequirements: songs.contentRequirements,
-					payoutStatus: influencers.paymentStatus,
 				})
 				.from(songs)
 				.innerJoin(owners, eq(owners.id, songs.ownerId))
-				.innerJoin(influencers, eq(influencers.id, influencerId))
 				.where(and(eq(songs.id, dto.songId), isSongOffered(influencerId)))
 				.for("no key update", { of: songs });
 			if (!song) throw new RecordNotFoundException("song", dto.songId);
-			if (song.payoutStatus !== "active") {
+			if (influencer.paymentStatus !== "active") {
 				throw new ActionBlockedException("payment_account_inactive", "offer");
 			}
 
@@ -112,11 +111,11 @@ export class RequestService {
 				requestId,
 				userId,
 			});
-			await this.reportService.createReport(
-				userId,
-				{ category: "payment", description, relatedId: requestId },
-				transaction,
-			);
+			await this.reportService.insertReport(transaction, userId, {
+				category: "payment",
+				description,
+				relatedId: requestId,
+			});
 		});
 	}
 }

@@ -1,14 +1,4 @@
-import {
-	Body,
-	Controller,
-	Delete,
-	Get,
-	HttpCode,
-	HttpStatus,
-	Patch,
-	Post,
-	Query,
-} from "@nestjs/common";
+import { Body, Controller, Get, Patch, Post, Query } from "@nestjs/common";
 import {
 	type AuthenticatedUser,
 	CurrentUser,
@@ -78,16 +68,5 @@ export class SongController {
 	): Promise<SongResponse> {
 		await this.songService.updateSong(user.id, id, dto);
 		return this.queryService.getSong(user, id);
-	}
-
-	/** Hides the song and rejects its waiting offers. */
-	@Delete(":id")
-	@Roles("owner")
-	@HttpCode(HttpStatus.NO_CONTENT)
-	deleteSong(
-		@CurrentUser() user: AuthenticatedUser,
-		@IdParam() id: string,
-	): Promise<void> {
-		return this.songService.deleteSong(user.id, id);
 	}
 }

@@ -1,12 +1,11 @@
 import { Module } from "@nestjs/common";
 import { MediaModule } from "../media/media.module";
-import { RequestModule } from "../request/request.module";
 import { SongController } from "./song.controller";
 import { SongService } from "./song.service";
 import { SongQueryService } from "./song-query.service";
 
 @Module({
-	imports: [MediaModule, RequestModule],
+	imports: [MediaModule],
 	controllers: [SongController],
 	providers: [SongService, SongQueryService],
 	exports: [SongService, SongQueryService],

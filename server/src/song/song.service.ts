@@ -1,23 +1,19 @@
 import { Injectable } from "@nestjs/common";
-import { and, eq, isNull, type SQL } from "drizzle-orm";
+import { eq } from "drizzle-orm";
 import { Clock } from "../clock/clock";
 import { Database, type Transaction } from "../database/database";
 import { getViolatedConstraint } from "../database/database-errors";
-import {
-	FieldErrorsException,
-	RecordNotFoundException,
-} from "../exceptions/api-exception";
+import { FieldErrorsException } from "../exceptions/api-exception";
 import { MediaService } from "../media/media.service";
-import { requests } from "../request/request.table";
-import { RequestTransitionService } from "../request/transition/request-transition.service";
 import { Settings } from "../settings/settings";
+import { lockUsers } from "../user/lock-users";
+import { lockOwnSong, lockSong } from "./lock-song";
 import {
 	type ContentRequirementsDto,
 	DEFAULT_DELIVERY_DAYS,
 } from "./models/content-requirements.dto";
 import type { ContentRequirementsResponse } from "./models/content-requirements.response";
 import type { CreateSongDto, UpdateSongDto } from "./models/song.dto";
-import { SongHasOpenDealsException } from "./song.exceptions";
 import { SONG_AUDIO_INDEX, type SongRow, songs } from "./song.table";
 import { assertEditAllowed } from "./song-edit-rules";
 
@@ -30,31 +26,6 @@ function toContentRequirements(
 		deliveryDays: dto.deliveryDays ?? DEFAULT_DELIVERY_DAYS,
 		soundUrl: dto.soundUrl ?? null,
 	};
-}
-
-async function lockSong(
-	transaction: Transaction,
-	condition: SQL | undefined,
-): Promise<SongRow | undefined> {
-	const [song] = await transaction
-		.select()
-		.from(songs)
-		.where(and(condition, isNull(songs.deletedAt)))
-		.for("no key update");
-	return song;
-}
-
-async function lockOwnSong(
-	transaction: Transaction,
-	ownerId: string,
-	songId: string,
-): Promise<SongRow> {
-	const song = await lockSong(
-		transaction,
-		and(eq(songs.id, songId), eq(songs.ownerId, ownerId)),
-	);
-	if (!song) throw new RecordNotFoundException("song", songId);
-	return song;
 }
 
 async function editSong(
@@ -79,12 +50,12 @@ export class SongService {
 		private readonly clock: Clock,
 		private readonly settings: Settings,
 		private readonly mediaService: MediaService,
-		private readonly transitionService: RequestTransitionService,
 	) {}
 
 	/** A repeated audioId edits the song that has it. Returns the song's ID. */
 	createSong(ownerId: string, dto: CreateSongDto): Promise<string> {
 		return this.database.transaction(async (transaction) => {
+			await lockUsers(transaction, [ownerId]);
 			const columns = {
 				title: dto.title,
 				artist: dto.artist,
@@ -136,35 +107,6 @@ export class SongService {
 					(await this.getCoverColumns(transaction, ownerId, coverId))),
 			});
 		});
-	}
-
-	deleteSong(ownerId: string, songId: string): Promise<void> {
-		return this.database.transaction(async (transaction) => {
-			const song = await lockOwnSong(transaction, ownerId, songId);
-			if (song.openDealCount > 0) throw new SongHasOpenDealsException(song);
-			await this.removeSong(transaction, songId);
-		});
-	}
-
-	/** Hides the song and rejects its waiting offers. Open deals are untouched. */
-	async removeSong(transaction: Transaction, songId: string): Promise<void> {
-		await transaction
-			.update(songs)
-			.set({ deletedAt: this.clock.now() })
-			.where(and(eq(songs.id, songId), isNull(songs.deletedAt)));
-		const offers = await transaction
-			.select({ id: requests.id })
-			.from(requests)
-			.where(and(eq(requests.songId, songId), eq(requests.status, "offered")))
-			// Each transition locks its influencer's totals: a fixed order keeps two
-			// removals from deadlocking.
-			.orderBy(requests.influencerId);
-		for (const offer of offers) {
-			await this.transitionService.applyTransition(transaction, {
-				action: "remove_song",
-				requestId: offer.id,
-			});
-		}
 	}
 
 	private async getAudioColumns(

@@ -13,6 +13,7 @@ import {
 	toUserStatistics,
 } from "../statistics/user-statistics";
 import { userTotals } from "../statistics/user-totals.table";
+import { lockUsers } from "./lock-users";
 import { SocialAccountDto, UpdateUserDto } from "./models/update-user.dto";
 import { ProfileResponse, UserResponse } from "./models/user.response";
 import { selectSocialAccounts } from "./social-account.queries";
@@ -91,6 +92,8 @@ export class UserService {
 	async updateUser(userId: string, dto: UpdateUserDto): Promise<UserResponse> {
 		const { socialAccounts: accounts, ...fields } = dto;
 		await this.database.transaction(async (transaction) => {
+			// The lock also orders concurrent edits of the social accounts.
+			const [user] = await lockUsers(transaction, [userId]);
 			if (dto.photoId) {
 				await this.mediaService.getOwnUpload(transaction, {
 					id: dto.photoId,
@@ -98,19 +101,11 @@ export class UserService {
 					kind: "photo",
 				});
 			}
-			// The row is written even when no field changes: its lock orders
-			// concurrent edits of the list, and an edit that races a deletion.
-			const { rowCount } = await transaction
+			const { bio = user.bio } = dto;
+			await transaction
 				.update(users)
-				.set({
-					...fields,
-					bio: dto.bio === "" ? null : dto.bio,
-					deletedAt: null,
-				})
-				.where(and(eq(users.id, userId), isNull(users.deletedAt)));
-			if (rowCount === 0) {
-				throw new RecordNotFoundException("user", userId);
-			}
+				.set({ ...fields, bio: bio || null })
+				.where(eq(users.id, userId));
 			if (accounts) {
 				await replaceSocialAccounts(transaction, userId, accounts);
 			}

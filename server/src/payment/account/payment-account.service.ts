@@ -4,6 +4,7 @@ import { Clock } from "../../clock/clock";
 import { Database } from "../../database/database";
 import { FieldErrorsException } from "../../exceptions/api-exception";
 import { Settings } from "../../settings/settings";
+import { lockUsers } from "../../user/lock-users";
 import { type PaymentStatus, type User, users } from "../../user/user.table";
 import { PaymentProvider, type SavedCard } from "../provider/payment-provider";
 import { getCardStatus, getPayoutStatus } from "./account-status";
@@ -92,6 +93,7 @@ export class PaymentAccountService {
 			? await this.provider.createPayoutAccount({ email, country })
 			: await this.provider.createCustomer({ email, name: fullName });
 		await this.database.transaction(async (transaction) => {
+			await lockUsers(transaction, [user.id]);
 			const { rowCount } = await transaction
 				.insert(paymentAccounts)
 				.values({ userId: user.id, country })
