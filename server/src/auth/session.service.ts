@@ -1,7 +1,7 @@
 import { createHash, randomBytes } from "node:crypto";
 import { Injectable } from "@nestjs/common";
 import { JwtService } from "@nestjs/jwt";
-import { and, eq, inArray, lt, ne, sql } from "drizzle-orm";
+import { and, eq, inArray, lt, ne } from "drizzle-orm";
 import { Clock } from "../clock/clock";
 import { addMilliseconds, DAY_MS, SECOND_MS } from "../clock/durations";
 import { Database, type Executor } from "../database/database";
@@ -10,6 +10,7 @@ import { users } from "../user/user.table";
 import type { AuthenticatedUser } from "./auth.decorators";
 import { InvalidTokenException, SuspendedException } from "./auth.exceptions";
 import type { TokensResponse } from "./models/tokens.response";
+import { selectSessionUser } from "./session.queries";
 import { refreshTokens, sessions } from "./session.table";
 
 const ACCESS_TOKEN_LIFETIME_SEC = 15 * 60;
@@ -28,12 +29,7 @@ export class SessionService {
 		private readonly jwtService: JwtService,
 		private readonly clock: Clock,
 	) {
-		this.sessionUserQuery = database
-			.select({ id: users.id, role: users.role, status: users.status })
-			.from(sessions)
-			.innerJoin(users, eq(users.id, sessions.userId))
-			.where(eq(sessions.id, sql.placeholder("sessionId")))
-			.prepare("session_user");
+		this.sessionUserQuery = selectSessionUser(database).prepare("session_user");
 	}
 
 	async createSession(userId: string, executor: Executor = this.database) {

@@ -19,12 +19,12 @@ import {
 	type Pair,
 	selectConversations,
 } from "./conversation.queries";
+import { toConversationResponse } from "./conversation-mapping";
 import { searchConversations } from "./conversation-search";
 import type { ConversationQuery } from "./models/chat-query.dto";
 import type {
 	ConversationPageResponse,
 	ConversationResponse,
-	MessageMatchResponse,
 } from "./models/conversation.response";
 import { ReceiptService } from "./receipt.service";
 
@@ -64,7 +64,7 @@ export class ConversationService {
 			rows,
 			limit,
 			(row) => [row.lastMessageAt ?? "", row.id],
-			(row) => this.toResponse(row),
+			(row) => toConversationResponse(row, this.mediaUrlService),
 		);
 	}
 
@@ -76,7 +76,7 @@ export class ConversationService {
 		if (!row) {
 			throw new RecordNotFoundException("conversation", conversationId);
 		}
-		return this.toResponse(row);
+		return toConversationResponse(row, this.mediaUrlService);
 	}
 
 	async openConversation(
@@ -160,28 +160,5 @@ export class ConversationService {
 				});
 			}
 		}
-	}
-
-	private toResponse(
-		row: ConversationRow & { match?: MessageMatchResponse },
-	): ConversationResponse {
-		return {
-			id: row.id,
-			participantIds: [row.userId, row.participantId],
-			participant: {
-				id: row.participantId,
-				fullName: row.fullName,
-				photoUrl: this.mediaUrlService.getImageUrl(row.photoId),
-			},
-			lastMessageText: row.lastMessageText,
-			lastMessageAt: row.lastMessageAt,
-			lastMessageSenderId: row.lastMessageSenderId,
-			lastSequence: row.lastSequence,
-			unreadCount: row.unreadCount,
-			deliveredSequence: row.deliveredSequence,
-			readSequence: row.readSequence,
-			sendRefusal: row.sendRefusal,
-			match: row.match ?? null,
-		};
 	}
 }

@@ -1,34 +1,27 @@
 import { Injectable } from "@nestjs/common";
-import { eq, sql } from "drizzle-orm";
 import { Database } from "../database/database";
 import { RequestQueryService } from "../request/request-query.service";
 import { Settings } from "../settings/settings";
-import { type UserTotals, userTotals } from "../statistics/user-totals.table";
+import { selectUserTotals } from "../statistics/user-totals.queries";
+import type { UserTotals } from "../statistics/user-totals.table";
+import { toDashboardResponse } from "./dashboard-mapping";
 import type {
 	DashboardResponse,
 	OwnerQueueResponse,
 } from "./models/dashboard.response";
 
-const RECENT_ACTIVITY_COUNT = 8;
-
-function prepareTotalsQuery(database: Database) {
-	return database
-		.select()
-		.from(userTotals)
-		.where(eq(userTotals.userId, sql.placeholder("userId")))
-		.prepare("user_totals");
-}
+export const RECENT_ACTIVITY_COUNT = 8;
 
 @Injectable()
 export class DashboardService {
-	private readonly totalsQuery: ReturnType<typeof prepareTotalsQuery>;
+	private readonly totalsQuery;
 
 	constructor(
 		database: Database,
 		private readonly settings: Settings,
 		private readonly requestQueryService: RequestQueryService,
 	) {
-		this.totalsQuery = prepareTotalsQuery(database);
+		this.totalsQuery = selectUserTotals(database).prepare("user_totals");
 	}
 
 	async getDashboard(influencerId: string): Promise<DashboardResponse> {
@@ -39,15 +32,11 @@ export class DashboardService {
 				{ limit: RECENT_ACTIVITY_COUNT },
 			),
 		]);
-		return {
-			songsUsed: totals?.paidCount ?? 0,
-			earningsCents: totals?.paidCents ?? 0,
-			ownerCount: totals?.ownerCount ?? 0,
-			pending: totals?.pendingCount ?? 0,
-			upcomingCents: totals?.committedCents ?? 0,
-			currency: this.settings.currency,
-			recentActivity: recentPage.items,
-		};
+		return toDashboardResponse(
+			totals,
+			recentPage.items,
+			this.settings.currency,
+		);
 	}
 
 	async getOwnerQueue(ownerId: string): Promise<OwnerQueueResponse> {

@@ -93,7 +93,7 @@ export function getListQueryName(variant: ListVariant): string {
  * (user, status, key) and merges them, so that a rare status costs no scan of
  * the user's other requests.
  */
-export function prepareListQuery(database: Database, variant: ListVariant) {
+export function selectRequestPage(database: Database, variant: ListVariant) {
 	const { key, isDescending, start } = SORTS[variant.sort];
 	const direction = sql.raw(isDescending ? "desc" : "asc");
 	const comparison = sql.raw(isDescending ? "<" : ">");
@@ -137,8 +137,13 @@ export function prepareListQuery(database: Database, variant: ListVariant) {
 		.innerJoin(page, sql`page.request_id = ${requests.id}`)
 		.orderBy(
 			sql`page.rank, page.sort_key ${direction}, page.request_id ${direction}`,
-		)
-		.prepare(getListQueryName(variant));
+		);
+}
+
+export function prepareListQuery(database: Database, variant: ListVariant) {
+	return selectRequestPage(database, variant).prepare(
+		getListQueryName(variant),
+	);
 }
 
 function getRank(sort: RequestSort, status: RequestStatus): number {

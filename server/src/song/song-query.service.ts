@@ -1,18 +1,25 @@
 import { Injectable } from "@nestjs/common";
-import { and, desc, eq, isNull, type SQL, sql } from "drizzle-orm";
+import { and, eq, isNull, type SQL, sql } from "drizzle-orm";
 import { Database } from "../database/database";
 import { RecordNotFoundException } from "../exceptions/api-exception";
 import { MediaUrlService } from "../media/media-url.service";
 import { getNewestFirstBound } from "../pagination/cursor";
 import type { PageQuery } from "../pagination/models/page-query.dto";
 import { type Page, toPage } from "../pagination/page";
-import { requests } from "../request/request.table";
 import { matchesSearch } from "../search/search-condition";
 import type { BrowseSongsQuery } from "./models/song.dto";
 import type { SongResponse } from "./models/song.response";
+import {
+	HAS_GENRE,
+	IS_AFTER_CURSOR,
+	IS_BROWSABLE,
+	ROW_LIMIT,
+	selectSongPage,
+	selectSongs,
+	VIEWER_ID,
+} from "./song.queries";
 import { IS_LISTED, songs } from "./song.table";
 import { type SongRecord, toSongResponse } from "./song-mapping";
-import { OWNER_FIELDS, owners, ownerTotals } from "./song-owner";
 import { isSongOffered, isSongReadableBy } from "./song-visibility";
 
 /** The number of newest songs that a search scans before it uses the index. */
@@ -20,46 +27,21 @@ export const SEARCH_WINDOW_SIZE = 5000;
 
 type Viewer = { id: string; role: string };
 
-const VIEWER_ID = sql.placeholder("viewerId");
-const ROW_LIMIT = sql.placeholder("rowLimit");
-const IS_AFTER_CURSOR = sql`(${songs.createdAt}, ${songs.id}) < (${sql.placeholder("cursorTime")}, ${sql.placeholder("cursorId")})`;
-const HAS_GENRE = eq(songs.genre, sql.placeholder("genre"));
 const IS_OWN = and(eq(songs.ownerId, VIEWER_ID), isNull(songs.deletedAt));
-
-function selectSongs(database: Database) {
-	return database
-		.select({
-			song: songs,
-			...OWNER_FIELDS,
-			openRequestId: sql<string | null>`(
-				select ${requests.id} from ${requests}
-				where ${requests.songId} = ${songs.id}
-					and ${requests.influencerId} = ${VIEWER_ID} and ${requests.isOpen}
-			)`,
-		})
-		.from(songs)
-		.innerJoin(owners, eq(owners.id, songs.ownerId))
-		.leftJoin(ownerTotals, eq(ownerTotals.userId, songs.ownerId));
-}
 
 function prepareQueries(database: Database) {
 	const preparePage = (name: string, condition: SQL | undefined) =>
-		selectSongs(database)
-			.where(and(condition, IS_AFTER_CURSOR))
-			.orderBy(desc(songs.createdAt), desc(songs.id))
-			.limit(ROW_LIMIT)
-			.prepare(name);
+		selectSongPage(database, condition).prepare(name);
 	const prepareDetail = (name: string, condition: SQL | undefined) =>
 		selectSongs(database)
 			.where(and(eq(songs.id, sql.placeholder("songId")), condition))
 			.prepare(name);
-	const isBrowsable = and(IS_LISTED, isSongOffered(VIEWER_ID));
 	return {
 		ownPage: preparePage("own_songs", IS_OWN),
-		browsePage: preparePage("browse_songs", isBrowsable),
+		browsePage: preparePage("browse_songs", IS_BROWSABLE),
 		genrePage: preparePage(
 			"browse_songs_by_genre",
-			and(isBrowsable, HAS_GENRE),
+			and(IS_BROWSABLE, HAS_GENRE),
 		),
 		ownDetail: prepareDetail("own_song", IS_OWN),
 		sharedDetail: prepareDetail("shared_song", isSongReadableBy(VIEWER_ID)),
