@@ -19,7 +19,8 @@ for (const { name, createUser } of screens) {
 	] as const) {
 		test(`${name}: ${paymentOutcome}`, async ({ openApp }) => {
 			const user = await createUser({ paymentOutcome });
-			const page = await openApp({ user, location });
+			// The first capture is light: a theme switch while the account loads can miss the icons.
+			const page = await openApp({ user, location, colorScheme: "light" });
 			await expect(page.getByRole("status", { name: /^Status/ })).toBeVisible();
 			if (paymentOutcome === "active") {
 				await captureScreen(page, name);
