@@ -18,6 +18,10 @@ export const LONG_TITLE =
 
 /** The app follows the system's theme unless the user has overridden it. */
 export async function switchTheme(page: Page, colorScheme: ColorScheme) {
+	// useUnistyles subscribes in an effect, so a view that has just mounted would miss the change.
+	await page.evaluate(
+		() => new Promise((resolve) => requestIdleCallback(resolve)),
+	);
 	await page.emulateMedia({ colorScheme });
 }
 

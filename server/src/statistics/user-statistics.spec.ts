@@ -38,6 +38,20 @@ it("marks a user with only an offer as new", async () => {
 	});
 });
 
+it("keeps an influencer new while their first proof is in review", async () => {
+	const { influencer } = await createRequest(app, {
+		status: "proof_submitted",
+	});
+
+	expect(await getStatistics(influencer)).toMatchObject({ isNew: true });
+});
+
+it("ends an owner's newcomer status at their first decline", async () => {
+	const { owner } = await createRequest(app, { status: "declined" });
+
+	expect(await getStatistics(owner)).toMatchObject({ isNew: false });
+});
+
 it.each(["proofs", "withdraw"])(
 	"counts a missed delivery date as late after the influencer's %s",
 	async (route) => {

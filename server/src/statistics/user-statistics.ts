@@ -57,8 +57,9 @@ export function toUserStatistics(
 		ownerTotals &&
 		calculatePercent(ownerTotals.approvedReviewCount, ownerTotals.reviewCount);
 	return {
+		// A late delivery or a decline must show even before the first paid deal.
 		isNew:
-			paidDealCount === 0 && onTimePercent === null && approvalPercent === null,
+			paidDealCount === 0 && (onTimePercent ?? approvalPercent ?? 100) === 100,
 		paidDealCount,
 		onTimePercent,
 		approvalPercent,

@@ -16,8 +16,9 @@ import {
 } from "./request-status-badge";
 import { formatRequestSummary } from "./request-summary";
 
-/** Below this width, in unscaled points, the amount goes under the title. */
-const SIDE_BY_SIDE_MINIMUM_WIDTH = 300;
+/** The amount goes under the title when it would leave the row less than this, in unscaled points. */
+const MINIMUM_REMAINING_WIDTH = 240;
+const AMOUNT_CHARACTER_WIDTH = 9;
 
 type Props = {
 	/** Undefined renders a skeleton. */
@@ -63,7 +64,6 @@ function getRowTexts(
 export function RequestRow({ request, subject }: Props) {
 	const viewer = useRole();
 	const { width, fontScale } = useWindowDimensions();
-	const isStacked = width / fontScale < SIDE_BY_SIDE_MINIMUM_WIDTH;
 	const leading =
 		subject === "influencer" ? (
 			<Avatar user={request?.influencer} />
@@ -74,6 +74,9 @@ export function RequestRow({ request, subject }: Props) {
 
 	const { title, subtitle, detail } = getRowTexts(request, subject, viewer);
 	const amount = formatMoney(request.amountCents, request.currency);
+	const isStacked =
+		width / fontScale - amount.length * AMOUNT_CHARACTER_WIDTH <
+		MINIMUM_REMAINING_WIDTH;
 	const amountAndStatus = (
 		<>
 			<Text variant="label">{amount}</Text>

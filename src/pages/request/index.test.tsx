@@ -107,6 +107,15 @@ describe("as the influencer", () => {
 		expect(await findButton("Dispute the decline")).toBeEnabled();
 	});
 
+	it("leads from a rejected request to a new offer", async () => {
+		const { influencer, request } = await createDeal({ status: "rejected" });
+		const { actor } = await renderRequest(influencer, request);
+
+		await pressButtons(actor, "Go to the song");
+
+		expect(await findButton("Make Offer")).toBeEnabled();
+	});
+
 	it("opens the chat with the owner", async () => {
 		const { influencer, request } = await createDeal();
 		const { actor } = await renderRequest(influencer, request);

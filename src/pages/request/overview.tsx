@@ -1,3 +1,4 @@
+import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
@@ -5,6 +6,7 @@ import { ContentRequirementsCard } from "~/components/content-requirements-card"
 import { CostCard } from "~/components/request/cost-card";
 import { SectionTitle } from "~/components/section-title";
 import { useRole } from "~/hooks/role";
+import { Button } from "~/primitives/button";
 import { Card } from "~/primitives/card";
 import { ExtraActions } from "./actions/extra-actions";
 import type { BodyProps } from "./body-props";
@@ -51,6 +53,13 @@ export function Overview(props: BodyProps) {
 			<Card>
 				<PartyHeader request={request} />
 			</Card>
+			{!isOwner && !request.isOpen && request.song.isAvailable && (
+				<Button
+					variant="outlined"
+					label={t("requests.actions.viewSong")}
+					onPress={() => router.push(`/songs/${request.songId}`)}
+				/>
+			)}
 		</>
 	);
 }

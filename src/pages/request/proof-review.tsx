@@ -20,7 +20,7 @@ import { formatCurrentDetails } from "./timeline/timeline-entries";
 export function ProofReview(props: BodyProps) {
 	const { request, detail } = props;
 	const { t } = useTranslation();
-	const [deadline, consequence] = formatCurrentDetails(request);
+	const [deadline, consequence] = formatCurrentDetails(request, "owner");
 	return (
 		<>
 			<RequestNotices request={request} />

@@ -1,6 +1,6 @@
 /** Computed from deals. A figure is null without data, or for the other role. */
 export class UserStatisticsResponse {
-	/** The user has no paid deal, delivery or review yet. */
+	/** The user has no paid deal, late delivery or declined proof yet. */
 	isNew: boolean;
 	paidDealCount: number;
 	/** An influencer's share of deals delivered on time, 0 to 100. */

@@ -89,22 +89,27 @@ function getRemainingSteps(request: PromotionRequest): Step[] {
 	}
 }
 
-function getConsequence(request: PromotionRequest) {
+function getConsequence(request: PromotionRequest, viewer: RequestParty) {
 	if (request.status === "offered") return "expires";
 	if (request.status === "declined") return "closes";
-	if (request.status === "payment_failed") return "blocksDeals";
+	if (request.status === "payment_failed" && viewer === "owner") {
+		return "blocksDeals";
+	}
 	if (request.status !== "proof_submitted") return undefined;
 	return request.isAutoApprovable ? "autoApproves" : "escalates";
 }
 
 /** Returns the current deadline, and what happens when it passes. */
-export function formatCurrentDetails(request: PromotionRequest): string[] {
+export function formatCurrentDetails(
+	request: PromotionRequest,
+	viewer: RequestParty,
+): string[] {
 	if (request.status === "approved")
 		return [t("requests.timeline.steps.paying")];
 	if (request.isFrozen) return [t("requests.deadline.paused")];
 	if (!request.deadlineAt) return [];
 	const deadline = formatDeadline(request.deadlineAt);
-	const consequence = !request.isOverdue && getConsequence(request);
+	const consequence = !request.isOverdue && getConsequence(request, viewer);
 	return consequence
 		? [deadline, t(`requests.timeline.consequences.${consequence}`)]
 		: [deadline];
@@ -142,7 +147,7 @@ export function getRemainingEntries(
 		}),
 		details:
 			index === 0
-				? formatCurrentDetails(request)
+				? formatCurrentDetails(request, viewer)
 				: (upcomingDetails[step] ?? []),
 	}));
 }
