@@ -75,6 +75,14 @@ describe("unread event", () => {
 		expect(getSubjects(request.owner)).toEqual(["A request was withdrawn"]);
 	});
 
+	it("is not mailed to a user who has answered it", async () => {
+		const request = await createRequest(app, { status: "accepted" });
+
+		await runMailTask("queue_unread_mails", 15 * MINUTE_MS);
+
+		expect(getSubjects(request.owner)).toEqual([]);
+	});
+
 	it("holds neither the amount nor the decline reason", async () => {
 		const request = await createRequest(app, {
 			status: "proof_submitted",

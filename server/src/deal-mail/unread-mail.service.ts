@@ -1,6 +1,5 @@
 import { Injectable } from "@nestjs/common";
-import { and, eq, gt, lte, notExists } from "drizzle-orm";
-import { alias } from "drizzle-orm/pg-core";
+import { and, eq, lte } from "drizzle-orm";
 import { Clock } from "../clock/clock";
 import { addMilliseconds, MINUTE_MS } from "../clock/durations";
 import { Database } from "../database/database";
@@ -54,17 +53,6 @@ export class UnreadMailService {
 	}: {
 		notificationId: string;
 	}): Promise<void> {
-		const later = alias(notifications, "later");
-		const laterNotifications = this.database
-			.select({ id: later.id })
-			.from(later)
-			.where(
-				and(
-					eq(later.userId, notifications.userId),
-					eq(later.recordId, notifications.recordId),
-					gt(later.createdAt, notifications.createdAt),
-				),
-			);
 		const [notification] = await this.database
 			.select()
 			.from(notifications)
@@ -72,7 +60,6 @@ export class UnreadMailService {
 				and(
 					eq(notifications.id, notificationId),
 					eq(notifications.read, false),
-					notExists(laterNotifications),
 				),
 			);
 		if (!notification) return;
@@ -80,6 +67,8 @@ export class UnreadMailService {
 		const [record] = await selectRequestRecords(this.database).where(
 			eq(requests.id, notification.recordId),
 		);
+		if (record.request.updatedAt > notification.createdAt) return;
+
 		await this.dealMailService.sendDealMail({
 			record,
 			recipientId: notification.userId,
