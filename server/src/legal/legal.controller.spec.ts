@@ -36,6 +36,14 @@ it.each(["within 96 hours", "12.5% of the amount, and at least $0.50"])(
 	},
 );
 
+it("says in the Privacy Policy that the other person's deletion erases a conversation", async () => {
+	const response = await app.request().get("/legal/privacy");
+
+	expect(response.text).toContain(
+		"you lose these when the other person deletes their account",
+	);
+});
+
 it("answers an unknown document with 404", async () => {
 	expect((await app.request().get("/legal/constructor")).status).toBe(404);
 });

@@ -48,14 +48,15 @@ export function getPrivacyPolicy(settings: Settings): LegalDocumentResponse {
 			{
 				heading: "How long we keep it",
 				paragraphs: [
-					`We keep your data while you have an account. An upload that you never use is deleted after about a day, and a sign-in ends after ${SESSION_IDLE_DAYS} days without use.`,
+					`We keep your data while you have an account, also a song that you delete. An upload that you never use is deleted after about a day, and a sign-in ends after ${SESSION_IDLE_DAYS} days without use.`,
 				],
 			},
 			{
 				heading: "Deleting your account",
 				paragraphs: [
 					`Delete your account in My Profile or at ${publicUrl}/delete-account. Open deals must end first. If your account is suspended, write to us instead.`,
-					"Deletion erases your name, contact details, profile, audio and images, your conversations, your reports, and the notes and links that you added to deals. Your name is removed from licences. The song title, amount and date of each deal stay in the other person's history under “Deleted user”.",
+					"Deletion erases your name, contact details, profile, audio and images, your reports, and the proof links that you sent. Your name is removed from licences. The song title, amount and date of each deal stay in the other person's history under “Deleted user”. Reports that others made about you stay, without your name or contact details.",
+					"Deletion also erases your conversations, and the notes and decline reasons on your deals, for both people and whoever wrote them. In the same way, you lose these when the other person deletes their account.",
 					"Copies in our backups go when those backups expire. The payment provider keeps its own records under its own policy.",
 				],
 			},

@@ -38,7 +38,7 @@ export function getTerms(settings: Settings): LegalDocumentResponse {
 				paragraphs: [
 					"An influencer offers an amount. The owner accepts it, rejects it or proposes another. Once both sides agree on an amount, it is set aside from the song's budget, and the song's requirements as they stood at the offer apply. A budget is a spending limit: we hold no money for it.",
 					"The influencer posts and submits the links as proof, and can withdraw until then. The owner approves the proof, or declines it with a reason. Owners must approve a proof that meets the agreed requirements. A declined proof can be resubmitted once.",
-					"Posts must be the influencer's own, be clearly labelled as advertising, and follow the law and the platform's rules. A post cannot be paid for twice on the same song.",
+					"Posts must be the influencer's own, be clearly labelled as advertising, and follow the law and the platform's rules. An influencer may not claim payment for the same post twice on one song.",
 				],
 			},
 			{
@@ -61,7 +61,7 @@ export function getTerms(settings: Settings): LegalDocumentResponse {
 			{
 				heading: "Disputes",
 				paragraphs: [
-					"If a deal is disputed, overdue for review or frozen by a suspension, we look at its requirements, proof and messages, and either pay it or cancel it. If we pay it and the song's budget falls short, we raise the budget by the difference. Our decision settles the deal on Cuebird and does not take away your legal rights.",
+					"If a deal is disputed, overdue, held up by a failed payment or frozen by a suspension, we can look at its requirements, proof and messages, and either pay it or cancel it. If we pay it and the song's budget falls short, we raise the budget by the difference. Our decision settles the deal on Cuebird and does not take away your legal rights.",
 				],
 			},
 			{
@@ -75,7 +75,7 @@ export function getTerms(settings: Settings): LegalDocumentResponse {
 			{
 				heading: "Ending your account",
 				paragraphs: [
-					`You can delete your account in My Profile or at ${settings.publicUrl}/delete-account once you have no open deals. Licences for paid deals stay valid, and the other side keeps its payment history.`,
+					`You can delete your account in My Profile or at ${settings.publicUrl}/delete-account once you have no open deals. Licences for paid deals stay valid, and the other side keeps its payment history. Your conversations are deleted for both sides.`,
 				],
 			},
 			{

@@ -18,7 +18,7 @@ export class MediaCleanupService {
 		private readonly storage: MediaStorage,
 	) {}
 
-	@JobTask("delete_unused_uploads", { cron: "40 3 * * *" })
+	@JobTask("delete_unused_uploads", { cron: "40 * * * *" })
 	async deleteUnusedUploads(): Promise<void> {
 		const cutoff = addMilliseconds(this.clock.now(), -DAY_MS);
 		const isUnused = sql`${media.createdAt} < ${cutoff}
