@@ -1,5 +1,14 @@
-import { Body, Controller, HttpCode, HttpStatus, Post } from "@nestjs/common";
-import { RateLimit } from "../rate-limit/rate-limit.guard";
+import {
+	Body,
+	Controller,
+	HttpCode,
+	HttpStatus,
+	Post,
+	Req,
+} from "@nestjs/common";
+import type { Request } from "express";
+import { getLimitSubject, RateLimit } from "../rate-limit/rate-limit.guard";
+import { RateLimitService } from "../rate-limit/rate-limit.service";
 import { Public } from "./auth.decorators";
 import { AuthService } from "./auth.service";
 import { RefreshTokenDto, SignInDto, SignUpDto } from "./models/auth.dto";
@@ -11,6 +20,7 @@ export class AuthController {
 	constructor(
 		private readonly authService: AuthService,
 		private readonly sessionService: SessionService,
+		private readonly rateLimitService: RateLimitService,
 	) {}
 
 	@Public()
@@ -24,8 +34,17 @@ export class AuthController {
 	@RateLimit("anonymous", "signIn")
 	@Post("signin")
 	@HttpCode(HttpStatus.OK)
-	signIn(@Body() dto: SignInDto): Promise<SessionResponse> {
-		return this.authService.signIn(dto);
+	async signIn(
+		@Body() dto: SignInDto,
+		@Req() request: Request,
+	): Promise<SessionResponse> {
+		const session = await this.authService.signIn(dto);
+		// The limit is on guesses, so the right password restores it.
+		await this.rateLimitService.resetLimit(
+			"signIn",
+			getLimitSubject("signIn", request),
+		);
+		return session;
 	}
 
 	@Public()

@@ -1,6 +1,6 @@
 import { randomInt } from "node:crypto";
 import { Injectable } from "@nestjs/common";
-import { and, eq, gt, isNull, lt, sql } from "drizzle-orm";
+import { and, eq, gt, isNotNull, isNull, lte, or, sql } from "drizzle-orm";
 import { Clock } from "../clock/clock";
 import { addMilliseconds, MINUTE_MS } from "../clock/durations";
 import { Database, type Transaction } from "../database/database";
@@ -8,11 +8,17 @@ import { FieldErrorsException } from "../exceptions/api-exception";
 import { enqueueJob } from "../job/enqueue-job";
 import { JobTask } from "../job/job-task.decorator";
 import { MailService } from "../mail/mail.service";
+import { RateLimitService } from "../rate-limit/rate-limit.service";
 import { Settings } from "../settings/settings";
 import { createSignature } from "../signature/signature";
+import { lockUsers } from "../user/lock-users";
 import { UserService } from "../user/user.service";
 import { users } from "../user/user.table";
-import { RESET_CODE_LENGTH, ResetPasswordDto } from "./models/password.dto";
+import {
+	LONG_CODE_LENGTH,
+	ResetPasswordDto,
+	SHORT_CODE_LENGTH,
+} from "./models/password.dto";
 import { hashPassword } from "./password";
 import { PasswordService } from "./password.service";
 import { resetCodes } from "./session.table";
@@ -21,6 +27,15 @@ const SEND_RESET_CODE = "send_reset_code";
 const CODE_LIFETIME_MINUTES = 15;
 const MAXIMUM_ATTEMPT_COUNT = 5;
 
+function createCode(length: number): string {
+	return Array.from({ length }, () => randomInt(10)).join("");
+}
+
+/**
+ * A short code can be guessed, so an account gets few of them, with few
+ * attempts each. A stranger can use those up, so the later codes are long:
+ * they need no limit per account, and only expiry or a new password voids them.
+ */
 @Injectable()
 export class PasswordResetService {
 	constructor(
@@ -29,6 +44,7 @@ export class PasswordResetService {
 		private readonly settings: Settings,
 		private readonly mailService: MailService,
 		private readonly passwordService: PasswordService,
+		private readonly rateLimitService: RateLimitService,
 		private readonly userService: UserService,
 	) {}
 
@@ -58,22 +74,7 @@ export class PasswordResetService {
 		if (!user) {
 			return;
 		}
-		const code = String(randomInt(10 ** RESET_CODE_LENGTH)).padStart(
-			RESET_CODE_LENGTH,
-			"0",
-		);
-		const values = {
-			codeHash: this.hashCode(userId, code),
-			attemptCount: 0,
-			expiresAt: addMilliseconds(
-				this.clock.now(),
-				CODE_LIFETIME_MINUTES * MINUTE_MS,
-			),
-		};
-		await this.database
-			.insert(resetCodes)
-			.values({ userId, ...values })
-			.onConflictDoUpdate({ target: resetCodes.userId, set: values });
+		const code = await this.issueCode(userId);
 		await this.mailService.sendMail(user.email, {
 			subject: "Reset your Cuebird password",
 			paragraphs: [
@@ -105,24 +106,61 @@ export class PasswordResetService {
 		}
 	}
 
-	/** The update locks the row, so concurrent attempts are counted in turn. */
+	private async issueCode(userId: string): Promise<string> {
+		const isShort = await this.rateLimitService.consumeIfAvailable(
+			"shortResetCode",
+			userId,
+		);
+		const code = createCode(isShort ? SHORT_CODE_LENGTH : LONG_CODE_LENGTH);
+		const now = this.clock.now();
+		await this.database.transaction(async (transaction) => {
+			await lockUsers(transaction, [userId]);
+			await transaction
+				.delete(resetCodes)
+				.where(
+					and(
+						eq(resetCodes.userId, userId),
+						or(
+							isNotNull(resetCodes.attemptCount),
+							lte(resetCodes.expiresAt, now),
+						),
+					),
+				);
+			await transaction.insert(resetCodes).values({
+				userId,
+				codeHash: this.hashCode(userId, code),
+				attemptCount: isShort ? 0 : null,
+				expiresAt: addMilliseconds(now, CODE_LIFETIME_MINUTES * MINUTE_MS),
+			});
+		});
+		return code;
+	}
+
 	private async attemptCode(
 		transaction: Transaction,
 		userId: string,
 		code: string,
-	) {
-		const [resetCode] = await transaction
+	): Promise<boolean> {
+		// The lock also counts concurrent attempts in turn.
+		await lockUsers(transaction, [userId]);
+		const isUserCode = eq(resetCodes.userId, userId);
+		await transaction
 			.update(resetCodes)
 			.set({ attemptCount: sql`${resetCodes.attemptCount} + 1` })
-			.where(
-				and(
-					eq(resetCodes.userId, userId),
-					lt(resetCodes.attemptCount, MAXIMUM_ATTEMPT_COUNT),
-					gt(resetCodes.expiresAt, this.clock.now()),
+			.where(and(isUserCode, isNotNull(resetCodes.attemptCount)));
+		const matchCount = await transaction.$count(
+			resetCodes,
+			and(
+				isUserCode,
+				eq(resetCodes.codeHash, this.hashCode(userId, code)),
+				gt(resetCodes.expiresAt, this.clock.now()),
+				or(
+					isNull(resetCodes.attemptCount),
+					lte(resetCodes.attemptCount, MAXIMUM_ATTEMPT_COUNT),
 				),
-			)
-			.returning();
-		return resetCode?.codeHash === this.hashCode(userId, code);
+			),
+		);
+		return matchCount > 0;
 	}
 
 	// Keyed, because a plain hash of six digits is reversed by trying them all.

@@ -29,7 +29,7 @@ export class PasswordController {
 
 	/** Answers the same for an unknown email. */
 	@Public()
-	@RateLimit("anonymous", "resetRequest", "resetMail")
+	@RateLimit("anonymous", "resetRequest")
 	@Post("forgot")
 	@HttpCode(HttpStatus.NO_CONTENT)
 	requestResetCode(@Body() dto: ForgotPasswordDto): Promise<void> {

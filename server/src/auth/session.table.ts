@@ -1,4 +1,11 @@
-import { index, integer, pgTable, text, uuid } from "drizzle-orm/pg-core";
+import {
+	index,
+	integer,
+	pgTable,
+	primaryKey,
+	text,
+	uuid,
+} from "drizzle-orm/pg-core";
 import { idColumn, timeColumn } from "../database/columns";
 import { users } from "../user/user.table";
 
@@ -32,11 +39,16 @@ export const refreshTokens = pgTable(
 	(table) => [index("refresh_tokens_session_index").on(table.sessionId)],
 );
 
-export const resetCodes = pgTable("reset_codes", {
-	userId: uuid()
-		.primaryKey()
-		.references(() => users.id),
-	codeHash: text().notNull(),
-	attemptCount: integer().notNull(),
-	expiresAt: timeColumn().notNull(),
-});
+export const resetCodes = pgTable(
+	"reset_codes",
+	{
+		userId: uuid()
+			.notNull()
+			.references(() => users.id),
+		codeHash: text().notNull(),
+		/** Null for a long code, whose attempts are not counted. */
+		attemptCount: integer(),
+		expiresAt: timeColumn().notNull(),
+	},
+	(table) => [primaryKey({ columns: [table.userId, table.codeHash] })],
+);

@@ -14,6 +14,7 @@ import {
 	Roles,
 } from "../auth/auth.decorators";
 import { HtmlPage } from "../page/page-layout";
+import { RateLimit } from "../rate-limit/rate-limit.guard";
 import { RequestQueryService } from "../request/request-query.service";
 import { IdParam } from "../validation/id-param.decorator";
 import { RetryPaymentResponse } from "./models/retry-payment.response";
@@ -29,6 +30,7 @@ export class PaymentController {
 
 	/** Charges the owner's current card, and answers with the outcome. */
 	@Roles("owner")
+	@RateLimit("paymentProvider")
 	@Post("requests/:id/retry-payment")
 	@HttpCode(HttpStatus.OK)
 	async retryPayment(

@@ -14,6 +14,20 @@ import { RATE_LIMIT_RULES, type RateLimitName } from "./rate-limit-rules";
 
 const RateLimitNames = Reflector.createDecorator<RateLimitName[]>();
 
+/** The subject whose allowance of the limit `name` a call uses. */
+export function getLimitSubject(
+	name: RateLimitName,
+	request: AuthenticatedRequest,
+): string {
+	const email: unknown = request.body?.email;
+	const subjects = {
+		user: request.user?.id,
+		address: getClientNetwork(request.ip ?? ""),
+		email: typeof email === "string" ? normalizeEmail(email) : "",
+	};
+	return RATE_LIMIT_RULES[name].per.map((part) => subjects[part]).join(" ");
+}
+
 /** Runs after the global guard, and before an upload's body is read. */
 @Injectable()
 class RateLimitGuard implements CanActivate {
@@ -24,18 +38,14 @@ class RateLimitGuard implements CanActivate {
 
 	async canActivate(context: ExecutionContext): Promise<boolean> {
 		const request = context.switchToHttp().getRequest<AuthenticatedRequest>();
-		const email: unknown = request.body?.email;
-		const subjects = {
-			user: request.user?.id,
-			address: getClientNetwork(request.ip ?? ""),
-			email: typeof email === "string" ? normalizeEmail(email) : "",
-		};
 		for (const name of this.reflector.get(
 			RateLimitNames,
 			context.getHandler(),
 		)) {
-			const parts = RATE_LIMIT_RULES[name].per.map((part) => subjects[part]);
-			await this.rateLimitService.consumeLimit(name, parts.join(" "));
+			await this.rateLimitService.consumeLimit(
+				name,
+				getLimitSubject(name, request),
+			);
 		}
 		return true;
 	}

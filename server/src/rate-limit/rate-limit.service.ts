@@ -9,7 +9,11 @@ import { Settings } from "../settings/settings";
 import { createSignature } from "../signature/signature";
 import { RateLimitedException } from "./rate-limit.exceptions";
 import { rateLimits } from "./rate-limit.table";
-import { RATE_LIMIT_RULES, type RateLimitName } from "./rate-limit-rules";
+import {
+	RATE_LIMIT_RULES,
+	type RateLimitName,
+	type RateLimitRule,
+} from "./rate-limit-rules";
 
 /** Counts in PostgreSQL, so that a limit holds across instances. */
 @Injectable()
@@ -24,13 +28,8 @@ export class RateLimitService {
 
 	/** @throws RateLimitedException when `subject` has used up the limit. */
 	async consumeLimit(name: RateLimitName, subject: string): Promise<void> {
-		// Hashed, so that the table holds no email or IP address.
-		const key = createSignature(
-			this.settings.signingSecret,
-			`limit:${subject}`,
-		);
 		try {
-			await this.getLimiter(name).consume(key);
+			await this.getLimiter(name).consume(this.hashSubject(subject));
 		} catch (rejection) {
 			if (rejection instanceof RateLimiterRes) {
 				const seconds = Math.ceil(rejection.msBeforeNext / SECOND_MS);
@@ -38,6 +37,20 @@ export class RateLimitService {
 			}
 			throw rejection;
 		}
+	}
+
+	/** Like `consumeLimit`, but returns false where that throws. */
+	async consumeIfAvailable(
+		name: RateLimitName,
+		subject: string,
+	): Promise<boolean> {
+		const limiter = this.getLimiter(name);
+		const { consumedPoints } = await limiter.penalty(this.hashSubject(subject));
+		return consumedPoints <= limiter.points;
+	}
+
+	async resetLimit(name: RateLimitName, subject: string): Promise<void> {
+		await this.getLimiter(name).delete(this.hashSubject(subject));
 	}
 
 	// The library measures its windows in system time.
@@ -48,8 +61,14 @@ export class RateLimitService {
 			.where(lt(rateLimits.expire, Date.now()));
 	}
 
+	// Hashed, so that the table holds no email or IP address.
+	private hashSubject(subject: string): string {
+		return createSignature(this.settings.signingSecret, `limit:${subject}`);
+	}
+
 	private getLimiter(name: RateLimitName): RateLimiterPostgres {
-		const { count, windowMs } = RATE_LIMIT_RULES[name];
+		const { count, windowMs, isFixed }: RateLimitRule = RATE_LIMIT_RULES[name];
+		const multiplier = isFixed ? 1 : this.settings.rateLimitMultiplier;
 		const limiter =
 			this.limiters.get(name) ??
 			new RateLimiterPostgres({
@@ -59,7 +78,7 @@ export class RateLimitService {
 				tableCreated: true,
 				clearExpiredByTimeout: false,
 				keyPrefix: name,
-				points: Math.ceil(count * this.settings.rateLimitMultiplier),
+				points: Math.ceil(count * multiplier),
 				duration: windowMs / SECOND_MS,
 			});
 		this.limiters.set(name, limiter);

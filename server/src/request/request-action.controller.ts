@@ -4,6 +4,7 @@ import {
 	CurrentUser,
 	Roles,
 } from "../auth/auth.decorators";
+import { RateLimit } from "../rate-limit/rate-limit.guard";
 import { IdParam } from "../validation/id-param.decorator";
 import {
 	AcceptRequestDto,
@@ -51,6 +52,7 @@ export class RequestActionController {
 
 	/** Proposes another amount. The request stays offered. */
 	@Post("counter")
+	@RateLimit("offer")
 	@Roles("owner")
 	@HttpCode(HttpStatus.OK)
 	counterOffer(
@@ -77,6 +79,7 @@ export class RequestActionController {
 	}
 
 	@Post("revise")
+	@RateLimit("offer")
 	@Roles("influencer")
 	@HttpCode(HttpStatus.OK)
 	reviseOffer(

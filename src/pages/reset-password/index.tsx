@@ -12,7 +12,7 @@ import { useFormSubmission } from "~/components/form/use-form-submission";
 import { WriteButton } from "~/components/write-button";
 import { showErrorToast, showSuccessToast } from "~/primitives/toast";
 import { getErrorMessage } from "~/utils/error-message";
-import { CODE_LENGTH, extractDigits, resetPasswordSchema } from "./schema";
+import { extractDigits, resetPasswordSchema } from "./schema";
 
 export function ResetPasswordPage() {
 	const { t } = useTranslation();
@@ -43,10 +43,7 @@ export function ResetPasswordPage() {
 		>
 			<FormIntroduction
 				title={t("auth.resetPassword.title")}
-				message={t("auth.resetPassword.message", {
-					email,
-					length: CODE_LENGTH,
-				})}
+				message={t("auth.resetPassword.message", { email })}
 			/>
 			<FormTextField
 				control={form.control}

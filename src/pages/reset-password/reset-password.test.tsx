@@ -62,6 +62,6 @@ it("refuses a code with too few digits", async () => {
 	await submitCode("123");
 
 	expect(await screen.findByRole("alert")).toHaveTextContent(
-		"Enter the 6 digits from the email.",
+		"Enter all the digits from the email.",
 	);
 });

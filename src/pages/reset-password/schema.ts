@@ -7,7 +7,9 @@ import {
 } from "~/components/form/password-schemas";
 import { createFieldSchema } from "~/components/form/schemas";
 
-export const CODE_LENGTH = limits.ResetPasswordDto.code.maxLength;
+/** An account that has had several codes in one day is sent long ones. */
+const { minLength, maxLength } = limits.ResetPasswordDto.code;
+const CODE_LENGTHS: number[] = [minLength, maxLength];
 
 /** A code that is copied from a mail can come with spaces or a full stop. */
 export function extractDigits(text: string): string {
@@ -16,9 +18,9 @@ export function extractDigits(text: string): string {
 
 export const resetPasswordSchema = object({
 	code: createFieldSchema((text) =>
-		extractDigits(text).length === CODE_LENGTH
+		CODE_LENGTHS.includes(extractDigits(text).length)
 			? undefined
-			: t("auth.resetPassword.codeLength", { length: CODE_LENGTH }),
+			: t("auth.resetPassword.codeLength"),
 	),
 	newPassword: newPasswordSchema,
 	passwordConfirmation: createConfirmationSchema("newPassword"),

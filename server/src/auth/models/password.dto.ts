@@ -5,7 +5,8 @@ import {
 	IsPassword,
 } from "./credential.decorators";
 
-export const RESET_CODE_LENGTH = 6;
+export const SHORT_CODE_LENGTH = 6;
+export const LONG_CODE_LENGTH = 16;
 
 export class ChangePasswordDto {
 	@IsPassword()
@@ -21,8 +22,8 @@ export class ForgotPasswordDto {
 }
 
 export class ResetPasswordDto extends ForgotPasswordDto {
-	/** The digits from the mail. */
-	@IsText({ minLength: RESET_CODE_LENGTH, maxLength: RESET_CODE_LENGTH })
+	/** The digits from the mail: `minLength` or `maxLength` of them. */
+	@IsText({ minLength: SHORT_CODE_LENGTH, maxLength: LONG_CODE_LENGTH })
 	code: string;
 
 	@IsNewPassword()

@@ -16,6 +16,7 @@ import {
 	Roles,
 } from "../../auth/auth.decorators";
 import { HtmlPage } from "../../page/page-layout";
+import { RateLimit } from "../../rate-limit/rate-limit.guard";
 import { OnboardingDto } from "../models/onboarding.dto";
 import {
 	OnboardingResponse,
@@ -34,6 +35,7 @@ export class PaymentAccountController {
 
 	/** Starts or resumes setup, or changes the card or bank details. */
 	@Roles("owner", "influencer")
+	@RateLimit("paymentProvider")
 	@Post("onboarding")
 	@HttpCode(HttpStatus.OK)
 	async startOnboarding(
@@ -44,6 +46,7 @@ export class PaymentAccountController {
 	}
 
 	/** Reads the account's status from the provider. */
+	@RateLimit("paymentProvider")
 	@Post("refresh")
 	@HttpCode(HttpStatus.OK)
 	async refreshAccount(

@@ -53,7 +53,7 @@ export class UserResponse extends BaseProfileResponse {
 	mailEnabled: boolean;
 	termsAcceptedAt: Date;
 
-	@ApiProperty({ enum: PAYMENT_STATUSES, enumName: "PaymentAccountStatus" })
+	@ApiProperty({ enum: PAYMENT_STATUSES, enumName: "PaymentStatus" })
 	paymentStatus: PaymentStatus;
 
 	@ApiProperty({ enum: USER_STATUSES, enumName: "UserStatus" })
