@@ -43,5 +43,7 @@ module.exports = {
 	projects: [createProject("ios"), createProject("android")],
 	globalSetup: "<rootDir>/test/setup/global-setup.js",
 	globalTeardown: "<rootDir>/test/setup/global-teardown.js",
+	// Each test file leaves a copy of React Native in its worker's heap.
+	workerIdleMemoryLimit: "1GB",
 	testTimeout: 60_000,
 };

@@ -26,6 +26,11 @@ type Options = {
 };
 
 const routes = getMockContext("./src/app");
+// On a cold cache, compiling the screens takes longer than a test's timeout.
+for (const routePath of routes.keys()) {
+	routes(routePath);
+}
+
 const networks: TestNetwork[] = [];
 
 afterEach(async () => {
