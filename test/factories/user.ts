@@ -52,7 +52,9 @@ export function createApiClient(accessToken?: string) {
 
 /** Submits the stand-in's hosted page as a user would, and follows its redirect. */
 export async function submitHostedPage(url: string, outcome: string) {
-	await axios.post(url, `outcome=${outcome}`);
+	await axios.post(url, `outcome=${outcome}`, {
+		headers: { Connection: "close" },
+	});
 }
 
 export async function setUpPaymentAccount(
