@@ -1,7 +1,7 @@
 import { Global, Module, type OnApplicationShutdown } from "@nestjs/common";
-import { drizzle } from "drizzle-orm/node-postgres";
 import { Pool } from "pg";
 import { Settings } from "../settings/settings";
+import { createDatabase } from "./create-database";
 import { Database } from "./database";
 import { createPool } from "./pool";
 
@@ -17,7 +17,7 @@ import { createPool } from "./pool";
 		{
 			provide: Database,
 			inject: [Pool],
-			useFactory: (pool: Pool) => drizzle(pool, { casing: "snake_case" }),
+			useFactory: createDatabase,
 		},
 	],
 	exports: [Pool, Database],

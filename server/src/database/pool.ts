@@ -3,6 +3,7 @@ import { Pool, type PoolClient } from "pg";
 import { StartupError } from "../exceptions/startup-error";
 
 const CONNECTION_TIMEOUT_MS = 10_000;
+const IDLE_TRANSACTION_TIMEOUT_MS = 60_000;
 
 export function createPool(databaseUrl: string, poolSize: number): Pool {
 	const logger = new Logger("Database");
@@ -10,6 +11,11 @@ export function createPool(databaseUrl: string, poolSize: number): Pool {
 		connectionString: databaseUrl,
 		max: poolSize,
 		connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+		// A machine that loses power closes no connection. Without these, a query
+		// would wait for it, and PostgreSQL would keep its row locks, for hours.
+		keepAlive: true,
+		keepAliveInitialDelayMillis: CONNECTION_TIMEOUT_MS,
+		idle_in_transaction_session_timeout: IDLE_TRANSACTION_TIMEOUT_MS,
 	});
 	// An "error" event without a listener ends the process. The pool replaces a
 	// lost connection by itself, and the query that was using it rejects.
