@@ -1,4 +1,4 @@
-import { UseFilters, UsePipes } from "@nestjs/common";
+import { UnauthorizedException, UseFilters, UsePipes } from "@nestjs/common";
 import {
 	ConnectedSocket,
 	MessageBody,
@@ -13,6 +13,7 @@ import { ReadReceiptDto } from "../chat/models/read-receipt.dto";
 import { SendMessageDto } from "../chat/models/send-message.dto";
 import { ReceiptService } from "../chat/receipt.service";
 import { PushGateway } from "../push/push-gateway";
+import { DrainService } from "../shutdown/drain.service";
 import { FieldValidationPipe } from "../validation/field-validation.pipe";
 import { CloseCode } from "./close-code";
 import type { Connection } from "./connection";
@@ -36,6 +37,7 @@ export class SocketGateway implements OnGatewayConnection<WebSocket> {
 		private readonly messageService: MessageService,
 		private readonly receiptService: ReceiptService,
 		private readonly pushGateway: PushGateway,
+		private readonly drainService: DrainService,
 	) {}
 
 	handleConnection(socket: WebSocket): void {
@@ -46,22 +48,23 @@ export class SocketGateway implements OnGatewayConnection<WebSocket> {
 	}
 
 	@SubscribeMessage("auth")
-	async authenticateSocket(
+	authenticateSocket(
 		@ConnectedSocket() socket: WebSocket,
 		@MessageBody() { accessToken }: SocketAuthDto,
 	): Promise<ServerFrame> {
-		const connection = this.registry.getConnection(socket);
-		const {
-			id: userId,
-			sessionId,
-			expiresAt,
-		} = await this.sessionService.authenticate(accessToken);
-		const session = { userId, sessionId, accessToken, expiresAt };
-		this.registry.attachSession(connection, session);
-		// A revocation just before attachSession() found no connection to close.
-		await this.authenticateFrame(connection);
-		await this.pushGateway.register(connection.id);
-		return { event: "auth.ok", data: {} };
+		return this.handleFrame(socket, async (connection) => {
+			const {
+				id: userId,
+				sessionId,
+				expiresAt,
+			} = await this.sessionService.authenticate(accessToken);
+			const session = { userId, sessionId, accessToken, expiresAt };
+			this.registry.attachSession(connection, session);
+			// A revocation just before attachSession() found no connection to close.
+			await this.authenticateFrame(connection);
+			await this.pushGateway.register(connection.id);
+			return { event: "auth.ok", data: {} };
+		});
 	}
 
 	/** React Native hides the protocol's own pings from the app. */
@@ -71,34 +74,52 @@ export class SocketGateway implements OnGatewayConnection<WebSocket> {
 	}
 
 	@SubscribeMessage("message.send")
-	async sendMessage(
+	sendMessage(
 		@ConnectedSocket() socket: WebSocket,
 		@MessageBody() dto: SendMessageDto,
 	): Promise<ServerFrame> {
-		const connection = this.registry.getConnection(socket);
-		const { id } = await this.authenticateFrame(connection);
-		const message = await this.messageService.sendMessage(
-			id,
-			dto,
-			connection.id,
-		);
-		return { event: "message.ack", data: { clientId: dto.clientId, message } };
+		return this.handleFrame(socket, async (connection) => {
+			const { id } = await this.authenticateFrame(connection);
+			const message = await this.messageService.sendMessage(
+				id,
+				dto,
+				connection.id,
+			);
+			return {
+				event: "message.ack",
+				data: { clientId: dto.clientId, message },
+			};
+		});
 	}
 
 	@SubscribeMessage("message.read")
-	async markRead(
+	markRead(
 		@ConnectedSocket() socket: WebSocket,
 		@MessageBody() dto: ReadReceiptDto,
 	): Promise<void> {
+		return this.handleFrame(socket, async (connection) => {
+			const { id } = await this.authenticateFrame(connection);
+			await this.receiptService.markRead(id, dto);
+		});
+	}
+
+	/** A shutdown closes the socket at once, and then waits for `handler`. */
+	private handleFrame<Reply>(
+		socket: WebSocket,
+		handler: (connection: Connection) => Promise<Reply>,
+	): Promise<Reply> {
 		const connection = this.registry.getConnection(socket);
-		const { id } = await this.authenticateFrame(connection);
-		await this.receiptService.markRead(id, dto);
+		// The adapter still hands over the frames that it queued before a close.
+		if (!connection.isOpen) {
+			throw new UnauthorizedException();
+		}
+		return this.drainService.trackWork(handler(connection));
 	}
 
 	/** Checks the session on every frame, as the guard does on every call. */
 	private authenticateFrame(connection: Connection) {
-		// The adapter still hands over the frames that it queued before a close.
-		const session = connection.isOpen ? connection.session : undefined;
-		return this.sessionService.authenticate(session?.accessToken ?? "");
+		return this.sessionService.authenticate(
+			connection.session?.accessToken ?? "",
+		);
 	}
 }
