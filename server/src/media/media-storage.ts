@@ -1,4 +1,12 @@
-import { mkdir, readdir, rename, rm, stat, writeFile } from "node:fs/promises";
+import {
+	mkdir,
+	open,
+	readdir,
+	rename,
+	rm,
+	stat,
+	writeFile,
+} from "node:fs/promises";
 import path from "node:path";
 import { Injectable } from "@nestjs/common";
 import { Settings } from "../settings/settings";
@@ -27,6 +35,9 @@ export class MediaStorage {
 	}
 
 	async moveFile(id: string, fileName: string, sourcePath: string) {
+		// Flushed, so that a power failure cannot leave a song with truncated audio.
+		const file = await open(sourcePath, "r+");
+		await file.sync().finally(() => file.close());
 		await rename(sourcePath, await this.createPath(id, fileName));
 	}
 

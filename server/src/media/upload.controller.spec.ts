@@ -176,3 +176,13 @@ describe("a failed upload", () => {
 		).toEqual([]);
 	});
 });
+
+it("answers 400 to a multipart body that is not a form", async () => {
+	const response = await app
+		.request(await createOwner(app))
+		.post("/songs/media")
+		.type("multipart/mixed; boundary=b")
+		.send("--b--");
+
+	expect(response.status).toBe(400);
+});

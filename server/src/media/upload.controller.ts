@@ -1,16 +1,10 @@
 import { rm } from "node:fs/promises";
-import {
-	Controller,
-	Post,
-	UploadedFile,
-	UploadedFiles,
-	UseInterceptors,
-} from "@nestjs/common";
+import { Controller, Post, UploadedFile, UploadedFiles } from "@nestjs/common";
 import {
 	FileFieldsInterceptor,
 	FileInterceptor,
 } from "@nestjs/platform-express";
-import { ApiBody, ApiConsumes } from "@nestjs/swagger";
+import { ApiBody } from "@nestjs/swagger";
 import {
 	type AuthenticatedUser,
 	CurrentUser,
@@ -21,6 +15,7 @@ import { RateLimit } from "../rate-limit/rate-limit.guard";
 import { MediaUrlService } from "./media-url.service";
 import { PhotoDto, SongMediaDto } from "./models/upload.dto";
 import { PhotoResponse, SongMediaResponse } from "./models/upload.response";
+import { ReceiveFiles } from "./receive-files.decorator";
 import { UploadService } from "./upload.service";
 
 type IncomingFile = Express.Multer.File;
@@ -35,13 +30,12 @@ export class UploadController {
 	@Roles("owner")
 	@RateLimit("upload")
 	@Post("songs/media")
-	@UseInterceptors(
+	@ReceiveFiles(
 		FileFieldsInterceptor([
 			{ name: "audio", maxCount: 1 },
 			{ name: "cover", maxCount: 1 },
 		]),
 	)
-	@ApiConsumes("multipart/form-data")
 	@ApiBody({ type: SongMediaDto })
 	async uploadSongMedia(
 		@CurrentUser() user: AuthenticatedUser,
@@ -75,8 +69,7 @@ export class UploadController {
 	/** The photo shows once `PATCH /users/me` names its `photoId`. */
 	@RateLimit("upload")
 	@Post("users/me/photo")
-	@UseInterceptors(FileInterceptor("photo"))
-	@ApiConsumes("multipart/form-data")
+	@ReceiveFiles(FileInterceptor("photo"))
 	@ApiBody({ type: PhotoDto })
 	async uploadPhoto(
 		@CurrentUser() user: AuthenticatedUser,
