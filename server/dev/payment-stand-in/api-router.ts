@@ -4,12 +4,20 @@ import { intentOperations } from "./intent-operations";
 import {
 	FaultKind,
 	Operation,
+	OperationInput,
 	Parameters,
 	ProtocolError,
 	Reply,
 	validateParameters,
 } from "./operation";
 import { State } from "./state";
+
+const SERVER_ERROR_REPLY = new ProtocolError(
+	500,
+	"api_error",
+	"Injected",
+	"api_error",
+).toReply();
 
 type ApiOptions = {
 	state: State;
@@ -34,6 +42,21 @@ function readParameters(request: Request): Parameters {
 	return isJson ? Object.fromEntries(flattenJson(values ?? {})) : { ...values };
 }
 
+function executeWithFault(operation: Operation, input: OperationInput): Reply {
+	try {
+		if (input.fault === "server_error") return SERVER_ERROR_REPLY;
+		const reply = operation.execute(input);
+		return input.fault === "late_server_error" ? SERVER_ERROR_REPLY : reply;
+	} catch (error) {
+		return toErrorReply(error);
+	}
+}
+
+function toErrorReply(error: unknown): Reply {
+	if (error instanceof ProtocolError) return error.toReply();
+	throw error;
+}
+
 function executeOperation(
 	{ state, hostedHostname }: ApiOptions,
 	operation: Operation,
@@ -56,16 +79,13 @@ function executeOperation(
 	}
 	if (storedReply) return storedReply;
 
-	const reply =
-		fault === "server_error"
-			? new ProtocolError(500, "api_error", "Injected", "api_error").toReply()
-			: operation.execute({
-					state,
-					id: String(request.params.id),
-					parameters,
-					fault,
-					hostedUrl: `http://${hostedHostname}:${request.socket.localPort}`,
-				});
+	const reply = executeWithFault(operation, {
+		state,
+		id: String(request.params.id),
+		parameters,
+		fault,
+		hostedUrl: `http://${hostedHostname}:${request.socket.localPort}`,
+	});
 	// /v1 replays failures too, whereas /v2 executes a failed call again.
 	if (key && (reply.status === 200 || request.path.startsWith("/v1/"))) {
 		const { status, body } = reply;
@@ -89,8 +109,7 @@ function handleCall(
 		}
 		return executeOperation(options, operation, request, fault);
 	} catch (error) {
-		if (error instanceof ProtocolError) return error.toReply();
-		throw error;
+		return toErrorReply(error);
 	}
 }
 

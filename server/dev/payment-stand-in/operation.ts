@@ -5,6 +5,7 @@ export type Parameters = Record<string, string>;
 
 /**
  * `timeout` drops a call, and `lost_response` executes it without answering.
+ * `server_error` answers 500 in place of a call, and `late_server_error` after it.
  * `missing_transfer` makes a confirmation charge the card and transfer nothing.
  */
 export type FaultKind =
@@ -12,6 +13,7 @@ export type FaultKind =
 	| "lost_response"
 	| "rate_limit"
 	| "server_error"
+	| "late_server_error"
 	| "missing_transfer";
 
 export type OperationInput = {

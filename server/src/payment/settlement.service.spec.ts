@@ -3,6 +3,7 @@ import {
 	createPayableRequest,
 	getPaymentOutcome,
 	PAID_ONCE,
+	reconcilePayments,
 } from "../../test/factories/payment.factory";
 import {
 	postAction,
@@ -121,4 +122,14 @@ it("completes an approval that came before a suspension", async () => {
 	await app.runJobs();
 
 	expect(await getOutcome(request)).toEqual(PAID_ONCE);
+});
+
+it("pays once when the provider answers 500 after charging", async () => {
+	const request = await createPayableRequest(app);
+	standIn.injectFault({ kind: "late_server_error", route: /confirm$/ });
+
+	await approveAndSettle(app, request);
+	await reconcilePayments(app);
+
+	expect(await getPaymentOutcome(app, standIn, request)).toEqual(PAID_ONCE);
 });
