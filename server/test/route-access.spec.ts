@@ -1,5 +1,5 @@
-import type { IRoute } from "express";
 import { createUser, suspendUser } from "./factories/user.factory";
+import { listRoutes } from "./list-routes";
 import { setupApp, type TestApp } from "./setup-app";
 
 /** Adding a route here is a decision to serve it to anyone. */
@@ -33,19 +33,9 @@ beforeAll(async () => {
 });
 afterAll(() => app.close());
 
-/** Read from the router, so that routes outside OpenAPI are covered too. */
-function listRoutes(): string[] {
-	const layers: { route?: IRoute }[] = app.nestApp
-		.getHttpAdapter()
-		.getInstance().router.stack;
-	return layers.flatMap(({ route }) =>
-		route ? [`${route.stack[0].method.toUpperCase()} ${route.path}`] : [],
-	);
-}
-
 async function listRoutesNotAnswering(code: string, accessToken?: string) {
 	const routes: string[] = [];
-	for (const route of listRoutes()) {
+	for (const route of listRoutes(app)) {
 		const [method, path] = route.split(" ");
 		const url = app.url + path.replace(/:\w+/g, crypto.randomUUID());
 		const response = await fetch(url, {
