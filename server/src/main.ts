@@ -1,4 +1,5 @@
 import { existsSync } from "node:fs";
+import { Logger } from "@nestjs/common";
 import { createApp } from "./create-app";
 import { migrateDatabase } from "./database/migrate-database";
 import { exitWithError } from "./exceptions/startup-error";
@@ -13,6 +14,7 @@ async function startServer(): Promise<void> {
 	const app = await createApp({ settings });
 	app.enableShutdownHooks();
 	await app.listen(settings.port, settings.listenAddress);
+	new Logger("Server").log(`Listening on ${await app.getUrl()}`);
 }
 
 startServer().catch(exitWithError);
