@@ -71,6 +71,7 @@ export class ReminderService {
 		await this.database
 			.update(requests)
 			.set({ reminderStatus: isSent ? "sent" : "pending" })
-			.where(isQueued);
+			// The next wait may have queued its own reminder while this one was sent.
+			.where(and(isQueued, eq(requests.status, state.request.status)));
 	}
 }
