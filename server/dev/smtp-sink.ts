@@ -11,7 +11,7 @@ export type ReceivedMail = {
 	html: string;
 };
 
-export type SmtpSink = { url: string; close: () => Promise<void> };
+type SmtpSink = { url: string; close: () => Promise<void> };
 
 /** An SMTP server on loopback that delivers nothing. Port 0 takes a free one. */
 export async function startSmtpSink(

@@ -9,7 +9,7 @@ import { OPEN_DEALS } from "./open-deals";
 
 export const SIGN_UP_DAYS_AGO = 35;
 
-export type DemoEvent = { daysAgo: number; run: () => Promise<unknown> };
+type DemoEvent = { daysAgo: number; run: () => Promise<unknown> };
 
 /** Everything that the demo users do, in no particular order. */
 export function listDemoEvents(actor: DemoActor): DemoEvent[] {

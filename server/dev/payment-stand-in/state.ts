@@ -15,7 +15,7 @@ export type AuthenticationOutcome = "succeeded" | "failed";
 
 export type Account = { id: string; email: string; outcome: PayoutOutcome };
 
-export type AccountLink = {
+type AccountLink = {
 	accountId: string;
 	returnUrl: string;
 	refreshUrl: string;
@@ -51,7 +51,7 @@ export type Intent = {
 	authentication: { url: string; returnUrl: string } | null;
 };
 
-export type Charge = {
+type Charge = {
 	id: string;
 	requestId: string;
 	customerId: string;
@@ -60,14 +60,14 @@ export type Charge = {
 	isRefunded: boolean;
 };
 
-export type Transfer = {
+type Transfer = {
 	id: string;
 	requestId: string;
 	destination: string;
 	amount: number;
 };
 
-export type StoredReply = { fingerprint: string; status: number; body: object };
+type StoredReply = { fingerprint: string; status: number; body: object };
 
 export type State = {
 	accounts: Record<string, Account>;

@@ -7,8 +7,8 @@ import { requests } from "../request/request.table";
 import { RequestTransitionService } from "../request/transition/request-transition.service";
 import { songs } from "../song/song.table";
 import { SongRemovalService } from "../song-removal/song-removal.service";
-import { lockUsers } from "../user/lock-users";
 import { type User, users } from "../user/user.table";
+import { lockUsers } from "../user-lock/lock-users";
 import { AccountHasOpenDealsException } from "./account-deletion.exceptions";
 import { eraseUserData, isRequestOf } from "./erase-user-data";
 

@@ -114,6 +114,16 @@ describe("a call during its user's deletion", () => {
 });
 
 describe("another user's call during a deletion", () => {
+	it("starts no conversation", async () => {
+		const { owner } = await createSong(app);
+		const call = app
+			.request(await createInfluencer(app))
+			.post("/conversations")
+			.send({ participantId: owner.id });
+
+		expect(await getStatusDuringDeletion(owner, call)).toBe(404);
+	});
+
 	it("creates no block", async () => {
 		const user = await createOwner(app);
 		const call = app

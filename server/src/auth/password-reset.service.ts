@@ -11,9 +11,9 @@ import { MailService } from "../mail/mail.service";
 import { RateLimitService } from "../rate-limit/rate-limit.service";
 import { Settings } from "../settings/settings";
 import { createSignature } from "../signature/signature";
-import { lockUsers } from "../user/lock-users";
 import { UserService } from "../user/user.service";
 import { users } from "../user/user.table";
+import { lockUsers } from "../user-lock/lock-users";
 import {
 	LONG_CODE_LENGTH,
 	ResetPasswordDto,

@@ -16,7 +16,7 @@ import { refreshTokens, sessions } from "./session.table";
 const ACCESS_TOKEN_LIFETIME_SEC = 15 * 60;
 export const SESSION_IDLE_DAYS = 90;
 /** How long an exchanged refresh token is kept, to detect its reuse. */
-const SPENT_TOKEN_RETENTION_MS = 7 * DAY_MS;
+const EXCHANGED_TOKEN_RETENTION_MS = 7 * DAY_MS;
 
 type AccessClaims = { sid: string; exp: number };
 
@@ -70,7 +70,7 @@ export class SessionService {
 			if (status === "suspended") {
 				throw new SuspendedException(session.userId);
 			}
-			await this.spendToken(transaction, session.id, tokenHash);
+			await this.recordTokenExchange(transaction, session.id, tokenHash);
 			return this.issueTokens(transaction, session.id, tokenHash);
 		});
 		// Thrown outside the transaction, so that a revocation is committed.
@@ -133,7 +133,7 @@ export class SessionService {
 			.where(lt(sessions.refreshedAt, cutoff));
 	}
 
-	private async spendToken(
+	private async recordTokenExchange(
 		executor: Executor,
 		sessionId: string,
 		tokenHash: string,
@@ -143,7 +143,7 @@ export class SessionService {
 			.update(sessions)
 			.set({ previousTokenHash: tokenHash, refreshedAt: now })
 			.where(eq(sessions.id, sessionId));
-		const cutoff = addMilliseconds(now, -SPENT_TOKEN_RETENTION_MS);
+		const cutoff = addMilliseconds(now, -EXCHANGED_TOKEN_RETENTION_MS);
 		await executor
 			.delete(refreshTokens)
 			.where(

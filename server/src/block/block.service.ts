@@ -7,8 +7,8 @@ import { MediaUrlService } from "../media/media-url.service";
 import { getNewestFirstBound } from "../pagination/cursor";
 import { PageQuery } from "../pagination/models/page-query.dto";
 import { toPage } from "../pagination/page";
-import { lockUsers } from "../user/lock-users";
 import { users } from "../user/user.table";
+import { lockUsers } from "../user-lock/lock-users";
 import { blocks } from "./block.table";
 import { BlockedUserPageResponse } from "./models/block.response";
 

@@ -101,5 +101,3 @@ export const messages = pgTable(
 			.with({ gin_pending_list_limit: 256 }),
 	],
 );
-
-export type Message = typeof messages.$inferSelect;

@@ -21,6 +21,10 @@ export function toConversationResponse(
 		lastMessageAt: row.lastMessageAt,
 		lastMessageSenderId: row.lastMessageSenderId,
 		lastSequence: row.lastSequence,
+		unread: {
+			[row.userId]: row.unreadCount,
+			[row.participantId]: row.participantUnreadCount,
+		},
 		unreadCount: row.unreadCount,
 		deliveredSequence: row.deliveredSequence,
 		readSequence: row.readSequence,

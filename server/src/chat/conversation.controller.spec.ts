@@ -116,6 +116,7 @@ describe("GET /conversations", () => {
 				lastMessageSenderId: chat.influencer.id,
 				lastSequence: 3,
 				unreadCount: 2,
+				unread: { [chat.owner.id]: 2, [chat.influencer.id]: 1 },
 			},
 		]);
 	});

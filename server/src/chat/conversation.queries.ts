@@ -96,6 +96,7 @@ export function selectConversations(
 			lastMessageSenderId: messages.senderId,
 			lastSequence: conversations.lastSequence,
 			unreadCount: conversationMembers.unreadCount,
+			participantUnreadCount: participantMembers.unreadCount,
 			ownDeliveredSequence: conversationMembers.deliveredSequence,
 			deliveredSequence: participantMembers.deliveredSequence,
 			readSequence: participantMembers.readSequence,

@@ -8,6 +8,7 @@ import { MediaUrlService } from "../media/media-url.service";
 import { getNewestFirstBound } from "../pagination/cursor";
 import { toPage } from "../pagination/page";
 import { users } from "../user/user.table";
+import { lockUsers } from "../user-lock/lock-users";
 import { SendRefusedException } from "./chat.exceptions";
 import { conversationMembers, conversations } from "./chat.table";
 import {
@@ -127,6 +128,7 @@ export class ConversationService {
 			throw new SendRefusedException(participant.sendRefusal, participantId);
 		}
 		return this.database.transaction(async (transaction) => {
+			await lockUsers(transaction, [userId, participantId]);
 			// The update changes nothing. It returns the row of a concurrent call.
 			const [{ conversationId }] = await transaction
 				.insert(conversations)

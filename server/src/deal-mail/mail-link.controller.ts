@@ -2,7 +2,7 @@ import { Controller, Get, Res } from "@nestjs/common";
 import type { Response } from "express";
 import { Public } from "../auth/auth.decorators";
 import { HtmlPage } from "../page/page-layout";
-import { renderReturnPage } from "../payment/return-page";
+import { renderReturnPage } from "../page/return-page";
 import { IdParam } from "../validation/id-param.decorator";
 
 /** Mail clients remove links to an app's scheme, so mails link to this page. */

@@ -2,8 +2,6 @@ import { sql } from "drizzle-orm";
 import type { Executor } from "../database/database";
 
 type JobOptions = {
-	/** Compared with the database's time, not with `Clock`. */
-	runAt?: Date;
 	/** Replaces a waiting job that has the same key. */
 	jobKey?: string;
 	maxAttempts?: number;
@@ -18,13 +16,12 @@ export async function enqueueJob(
 	transaction: Executor,
 	name: string,
 	payload: object,
-	{ runAt, jobKey, maxAttempts }: JobOptions = {},
+	{ jobKey, maxAttempts }: JobOptions = {},
 ): Promise<void> {
 	await transaction.execute(sql`
 		select graphile_worker.add_job(
 			identifier => ${name},
 			payload => ${JSON.stringify(payload)},
-			run_at => ${runAt ?? null},
 			job_key => ${jobKey ?? null},
 			max_attempts => ${maxAttempts ?? null}
 		)`);

@@ -2,7 +2,7 @@ import { Injectable } from "@nestjs/common";
 import { eq } from "drizzle-orm";
 import { Clock } from "../clock/clock";
 import { Database } from "../database/database";
-import { lockUsers } from "../user/lock-users";
+import { lockUsers } from "../user-lock/lock-users";
 import { encodeImage } from "./encode-image";
 import { type Media, media } from "./media.table";
 import {

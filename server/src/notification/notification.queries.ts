@@ -16,6 +16,7 @@ export function selectNotifications(
 	return database
 		.select({
 			id: notifications.id,
+			userId: notifications.userId,
 			type: notifications.type,
 			recordId: notifications.recordId,
 			read: notifications.read,

@@ -14,12 +14,12 @@ import {
 	Roles,
 } from "../auth/auth.decorators";
 import { HtmlPage } from "../page/page-layout";
+import { renderReturnPage } from "../page/return-page";
 import { RateLimit } from "../rate-limit/rate-limit.guard";
 import { RequestQueryService } from "../request/request-query.service";
 import { IdParam } from "../validation/id-param.decorator";
 import { RetryPaymentResponse } from "./models/retry-payment.response";
 import { PaymentService } from "./payment.service";
-import { renderReturnPage } from "./return-page";
 
 @Controller()
 export class PaymentController {

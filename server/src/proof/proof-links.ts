@@ -15,7 +15,7 @@ import {
 
 export type ProofLink = ParsedLink & { kind: ProofLinkKind };
 
-export type WarningContext = {
+type WarningContext = {
 	request: RequestRow;
 	socialAccounts: { platform: Platform; handle: string }[];
 	/** The other requests whose latest proof has one of the posts. */

@@ -17,7 +17,7 @@ import {
 } from "./proof-links";
 
 /** Replaces the request's posts, and returns their uses in other requests. */
-async function claimPosts(
+async function replacePosts(
 	transaction: Transaction,
 	requestId: string,
 	links: ProofLink[],
@@ -54,7 +54,7 @@ async function checkLinks(
 	request: RequestRow,
 	links: ProofLink[],
 ): Promise<ProofLinkResponse[]> {
-	const otherUses = await claimPosts(transaction, request.id, links);
+	const otherUses = await replacePosts(transaction, request.id, links);
 	const paidUse = otherUses.find(
 		(use) =>
 			use.status === "paid" &&

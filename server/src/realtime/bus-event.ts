@@ -5,7 +5,7 @@ import type { ServerFrame } from "./models/server-events.response";
 export const EVENT_CHANNEL = "realtime_event";
 
 /** IDs only: PostgreSQL refuses a NOTIFY payload of 8,000 bytes. */
-export type BusPayloads = {
+type BusPayloads = {
 	frame: ServerFrame<
 		| "message.delivered"
 		| "message.read"

@@ -8,7 +8,7 @@ import { Settings } from "../settings/settings";
 import { songs } from "../song/song.table";
 import { owners } from "../song/song-owner";
 import { isSongOffered } from "../song/song-visibility";
-import { lockUsers } from "../user/lock-users";
+import { lockUsers } from "../user-lock/lock-users";
 import type { CreateRequestDto } from "./models/request.dto";
 import {
 	ActionBlockedException,

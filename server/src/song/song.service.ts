@@ -6,7 +6,7 @@ import { getViolatedConstraint } from "../database/database-errors";
 import { FieldErrorsException } from "../exceptions/api-exception";
 import { MediaService } from "../media/media.service";
 import { Settings } from "../settings/settings";
-import { lockUsers } from "../user/lock-users";
+import { lockUsers } from "../user-lock/lock-users";
 import { lockOwnSong, lockSong } from "./lock-song";
 import {
 	type ContentRequirementsDto,

@@ -1,7 +1,7 @@
 import { stringify } from "csv-stringify/sync";
 import type { RequestParty } from "../request/request.constants";
 
-export type StatementRow = {
+type StatementRow = {
 	requestId: string;
 	paidAt: Date | null;
 	title: string;

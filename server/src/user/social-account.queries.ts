@@ -3,6 +3,7 @@ import type { SocialAccountResponse } from "./models/user.response";
 
 const ACCOUNT_JSON = sql`json_build_object(
 	'id', account.id,
+	'userId', account.user_id,
 	'platform', account.platform,
 	'handle', account.handle,
 	'followers', account.followers,

@@ -13,7 +13,7 @@ import {
 	toUserStatistics,
 } from "../statistics/user-statistics";
 import { userTotals } from "../statistics/user-totals.table";
-import { lockUsers } from "./lock-users";
+import { lockUsers } from "../user-lock/lock-users";
 import { SocialAccountDto, UpdateUserDto } from "./models/update-user.dto";
 import { ProfileResponse, UserResponse } from "./models/user.response";
 import { selectSocialAccounts } from "./social-account.queries";

@@ -6,7 +6,7 @@ import { createOwner, type TestUser } from "./user.factory";
 
 export type TestSong = { id: string; owner: TestUser };
 
-export type SongOptions = Partial<CreateSongDto> & { owner?: TestUser };
+type SongOptions = Partial<CreateSongDto> & { owner?: TestUser };
 
 /** An active song with a budget of 500.00, and a new owner unless given one. */
 export async function createSong(

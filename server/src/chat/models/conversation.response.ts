@@ -21,6 +21,10 @@ export class ConversationResponse {
 	lastMessageAt: Date | null;
 	lastMessageSenderId: string | null;
 	lastSequence: number;
+	/** The number of unread messages, by user ID. */
+	@ApiProperty({ type: "object", additionalProperties: { type: "number" } })
+	unread: Record<string, number>;
+	/** The caller's entry of `unread`. */
 	unreadCount: number;
 	/** The participant has received the messages up to this one. */
 	deliveredSequence: number;

@@ -15,6 +15,7 @@ export class NotificationSongResponse {
 
 export class NotificationResponse {
 	id: string;
+	userId: string;
 
 	@ApiProperty({ enum: REQUEST_EVENT_TYPES, enumName: "RequestEventType" })
 	type: RequestEventType;

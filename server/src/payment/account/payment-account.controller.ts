@@ -16,6 +16,7 @@ import {
 	Roles,
 } from "../../auth/auth.decorators";
 import { HtmlPage } from "../../page/page-layout";
+import { renderReturnPage } from "../../page/return-page";
 import { RateLimit } from "../../rate-limit/rate-limit.guard";
 import { OnboardingDto } from "../models/onboarding.dto";
 import {
@@ -23,7 +24,6 @@ import {
 	PaymentAccountResponse,
 } from "../models/payment-account.response";
 import { PaymentProviderFilter } from "../payment.exceptions";
-import { renderReturnPage } from "../return-page";
 import { PaymentAccountService } from "./payment-account.service";
 
 const SETUP_SCREEN_PATH = "payment-setup";

@@ -4,8 +4,8 @@ import { Clock } from "../../clock/clock";
 import { Database } from "../../database/database";
 import { FieldErrorsException } from "../../exceptions/api-exception";
 import { Settings } from "../../settings/settings";
-import { lockUsers } from "../../user/lock-users";
 import { type PaymentStatus, type User, users } from "../../user/user.table";
+import { lockUsers } from "../../user-lock/lock-users";
 import { PaymentProvider, type SavedCard } from "../provider/payment-provider";
 import { getCardStatus, getPayoutStatus } from "./account-status";
 import {
@@ -15,7 +15,7 @@ import {
 
 type Account = PaymentAccountRow & { providerId: string };
 
-export type AccountState = {
+type AccountState = {
 	providerId: string | null;
 	paymentStatus: PaymentStatus;
 	country: string | null;

@@ -5,7 +5,7 @@ import { PageQuery } from "../../pagination/models/page-query.dto";
 import { IsOmittable, IsOneOf } from "../../validation/validation.decorators";
 import { REQUEST_STATUSES, type RequestStatus } from "../request.constants";
 
-export const REQUEST_SORTS = [
+const REQUEST_SORTS = [
 	"recent",
 	"deadline",
 	"status",

@@ -73,7 +73,7 @@ export class RequestTransitionService {
 			return request;
 
 		if (command.action === "resolve_pay")
-			await this.coverShortfall(transaction, state);
+			await this.raiseBudgetByShortfall(transaction, state);
 		const step = { state, command, settings: this.settings };
 		const [updated] = await transaction
 			.update(requests)
@@ -157,7 +157,7 @@ export class RequestTransitionService {
 	}
 
 	/** A declined request holds no budget, so paying it may need more. */
-	private async coverShortfall(
+	private async raiseBudgetByShortfall(
 		transaction: Transaction,
 		{ request, remainingCents }: RequestState,
 	): Promise<void> {

@@ -13,6 +13,7 @@ import {
 
 export class SocialAccountResponse {
 	id: string;
+	userId: string;
 
 	@ApiProperty({ enum: PLATFORMS, enumName: "Platform" })
 	platform: Platform;

@@ -1,7 +1,7 @@
 import { and, inArray, isNull } from "drizzle-orm";
 import type { Transaction } from "../database/database";
 import { RecordNotFoundException } from "../exceptions/api-exception";
-import { type User, users } from "./user.table";
+import { type User, users } from "../user/user.table";
 
 /**
  * Orders a transaction against the deletion of these users, which would miss

@@ -1,12 +1,12 @@
 import type { Response } from "express";
-import { html } from "../page/html";
-import { renderPage } from "../page/page-layout";
+import { html } from "./html";
+import { renderPage } from "./page-layout";
 
 type ReturnPage = { title: string; message: string; appPath: string };
 
 /**
- * The provider redirects to https addresses only, so this page forwards to the
- * app. A browser that does not follow the Refresh header still shows the page.
+ * Forwards to the app, for providers and mails, which can link to https only.
+ * A browser that does not follow the Refresh header still shows the page.
  */
 export function renderReturnPage(
 	response: Response,
