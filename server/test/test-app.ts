@@ -6,8 +6,8 @@ import { Pool } from "pg";
 import supertest from "supertest";
 import { createApp } from "../src/create-app";
 import { Database } from "../src/database/database";
-import { jobLogger } from "../src/job/job-logger";
 import { TaskRegistry } from "../src/job/task-registry";
+import { jobLogger } from "../src/logging/job-logger";
 import { Settings } from "../src/settings/settings";
 import type { FakeClock } from "./fake-clock";
 

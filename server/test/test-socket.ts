@@ -1,10 +1,10 @@
 import { once } from "node:events";
 import { type ClientOptions, WebSocket } from "ws";
-import type { ClientEvents } from "../src/realtime/models/client-events.dto";
 import type {
 	ServerEvents,
 	ServerFrame,
 } from "../src/realtime/models/server-events.response";
+import type { ClientEvents } from "../src/socket/models/client-events.dto";
 import type { TestApp } from "./setup-app";
 
 export const POLLING = { timeout: 20_000, interval: 5 };

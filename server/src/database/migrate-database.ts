@@ -2,7 +2,7 @@ import path from "node:path";
 import { drizzle } from "drizzle-orm/node-postgres";
 import { migrate } from "drizzle-orm/node-postgres/migrator";
 import { runMigrations } from "graphile-worker";
-import { jobLogger } from "../job/job-logger";
+import { jobLogger } from "../logging/job-logger";
 import { withConnection } from "./pool";
 
 const MIGRATIONS_DIRECTORY = path.join(__dirname, "../../migrations");

@@ -12,9 +12,9 @@ import type { Pool } from "pg";
 import { SECOND_MS } from "../clock/durations";
 import { Database } from "../database/database";
 import { createPool } from "../database/pool";
+import { jobLogger } from "../logging/job-logger";
 import { redactError } from "../logging/redact-error";
 import { Settings } from "../settings/settings";
-import { jobLogger } from "./job-logger";
 import { JobTask } from "./job-task.decorator";
 import { TaskRegistry } from "./task-registry";
 

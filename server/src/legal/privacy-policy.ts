@@ -33,7 +33,7 @@ export function getPrivacyPolicy(settings: Settings): LegalDocumentResponse {
 			{
 				heading: "Who sees it",
 				paragraphs: [
-					"Other users see your name, photo, bio, social accounts, statistics from your deals, and whether an owner's payment is set up. They never see your email address, mobile number or payment details. Any signed-in influencer can hear an active song.",
+					"Other users see your name, photo, bio, social accounts, statistics from your deals, and whether an owner's payment is set up. They never see your email address, mobile number or payment details. Any signed-in influencer can hear an active song and see its budget.",
 					"Offers, proof and messages are shared only with the other person. Messages are not end-to-end encrypted: our administrators can read them, and do so to handle a report or a dispute.",
 					"Anyone who is given a licence link sees the song, both names, the platforms and the date, without amounts or contact details.",
 					"Our payment provider receives your name, email address and the details of each payment. Our hosting and email providers process data on our behalf. We disclose data to authorities when the law requires it.",

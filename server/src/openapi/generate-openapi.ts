@@ -4,9 +4,9 @@ import { DocumentBuilder, SwaggerModule } from "@nestjs/swagger";
 import { configureAppModule } from "../app.module";
 import { ErrorResponse } from "../exceptions/models/error.response";
 import { exitWithError } from "../exceptions/startup-error";
-import { ClientEvents } from "../realtime/models/client-events.dto";
 import { ServerEvents } from "../realtime/models/server-events.response";
 import { Settings } from "../settings/settings";
+import { ClientEvents } from "../socket/models/client-events.dto";
 
 /** Runs from the output of `nest build`, where the Swagger plugin has run. */
 async function generateOpenApi(): Promise<void> {

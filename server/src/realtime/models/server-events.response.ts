@@ -1,7 +1,8 @@
 import { ApiProperty } from "@nestjs/swagger";
 import { MessageResponse } from "../../chat/models/message.response";
 import { NotificationResponse } from "../../notification/models/notification.response";
-import { EmptyEvent } from "./client-events.dto";
+
+export class EmptyEvent {}
 
 export class MessageAckEvent {
 	clientId: string;

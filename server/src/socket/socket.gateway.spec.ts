@@ -13,11 +13,11 @@ import { setupApp, type TestApp } from "../../test/setup-app";
 import { POLLING, TestSocket } from "../../test/test-socket";
 import { SessionService } from "../auth/session.service";
 import { MINUTE_MS } from "../clock/durations";
-import { LISTENER_APPLICATION_NAME } from "./channel-listener";
-import { CloseCode } from "./close-code";
-import { AUTH_TIMEOUT_MS, HEARTBEAT_INTERVAL_MS } from "./connection";
-import { ConnectionRegistry } from "./connection-registry";
-import { EventBus } from "./event-bus";
+import { LISTENER_APPLICATION_NAME } from "../realtime/channel-listener";
+import { CloseCode } from "../realtime/close-code";
+import { AUTH_TIMEOUT_MS, HEARTBEAT_INTERVAL_MS } from "../realtime/connection";
+import { ConnectionRegistry } from "../realtime/connection-registry";
+import { EventBus } from "../realtime/event-bus";
 import { MAXIMUM_FRAME_BYTES } from "./socket.gateway";
 
 let app: TestApp;

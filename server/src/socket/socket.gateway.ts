@@ -13,14 +13,14 @@ import { ReadReceiptDto } from "../chat/models/read-receipt.dto";
 import { SendMessageDto } from "../chat/models/send-message.dto";
 import { ReceiptService } from "../chat/receipt.service";
 import { PushGateway } from "../push/push-gateway";
+import { CloseCode } from "../realtime/close-code";
+import type { Connection } from "../realtime/connection";
+import { ConnectionRegistry } from "../realtime/connection-registry";
+import { EventBus } from "../realtime/event-bus";
+import type { ServerFrame } from "../realtime/models/server-events.response";
 import { DrainService } from "../shutdown/drain.service";
 import { FieldValidationPipe } from "../validation/field-validation.pipe";
-import { CloseCode } from "./close-code";
-import type { Connection } from "./connection";
-import { ConnectionRegistry } from "./connection-registry";
-import { EventBus } from "./event-bus";
 import { SocketAuthDto } from "./models/client-events.dto";
-import type { ServerFrame } from "./models/server-events.response";
 import { SocketExceptionFilter } from "./socket-exception.filter";
 
 // Fits the longest message with every character written as a JSON escape.

@@ -10,8 +10,8 @@ import {
 	FieldErrorsException,
 } from "../exceptions/api-exception";
 import { toApiException } from "../exceptions/to-api-exception";
-import { CloseCode } from "./close-code";
-import { ConnectionRegistry } from "./connection-registry";
+import { CloseCode } from "../realtime/close-code";
+import { ConnectionRegistry } from "../realtime/connection-registry";
 
 @Catch()
 export class SocketExceptionFilter implements WsExceptionFilter {
