@@ -2,6 +2,7 @@ import { Module } from "@nestjs/common";
 import { MediaModule } from "../media/media.module";
 import { ConversationController } from "./conversation.controller";
 import { ConversationService } from "./conversation.service";
+import { ConversationSearchService } from "./conversation-search.service";
 import { MessageService } from "./message.service";
 import { MessageDeliveryService } from "./message-delivery.service";
 import { ReceiptService } from "./receipt.service";
@@ -10,6 +11,7 @@ import { ReceiptService } from "./receipt.service";
 	imports: [MediaModule],
 	controllers: [ConversationController],
 	providers: [
+		ConversationSearchService,
 		ConversationService,
 		MessageService,
 		MessageDeliveryService,

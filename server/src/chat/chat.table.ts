@@ -97,6 +97,7 @@ export const messages = pgTable(
 				"gin",
 				sql`(array[${table.senderId}, ${table.recipientId}])`,
 				table.searchText.op("gin_trgm_ops"),
+				sql`to_search_symbols(${table.searchText})`,
 			)
 			.with({ gin_pending_list_limit: 256 }),
 	],

@@ -21,7 +21,7 @@ import {
 	selectConversations,
 } from "./conversation.queries";
 import { toConversationResponse } from "./conversation-mapping";
-import { searchConversations } from "./conversation-search";
+import { ConversationSearchService } from "./conversation-search.service";
 import type { ConversationQuery } from "./models/chat-query.dto";
 import type {
 	ConversationPageResponse,
@@ -39,6 +39,7 @@ export class ConversationService {
 		private readonly clock: Clock,
 		private readonly mediaUrlService: MediaUrlService,
 		private readonly receiptService: ReceiptService,
+		private readonly searchService: ConversationSearchService,
 	) {
 		this.pageQuery = selectConversations(database, isListedAfterCursor)
 			.limit(sql.placeholder("rowLimit"))
@@ -58,7 +59,7 @@ export class ConversationService {
 			...getNewestFirstBound(cursor),
 		};
 		const rows = search
-			? await searchConversations(this.database, search, range)
+			? await this.searchService.searchConversations(search, range)
 			: await this.pageQuery.execute(range);
 		await this.markDelivered(rows.slice(0, limit));
 		return toPage(

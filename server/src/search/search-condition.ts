@@ -1,38 +1,64 @@
 import { type SQL, type SQLWrapper, sql } from "drizzle-orm";
 
 const MAXIMUM_WORD_COUNT = 8;
-// Scripts that have no spaces between words are matched anywhere, by a scan.
+// Scripts that have no spaces between words are matched anywhere.
 const SHORT_WORD =
 	/^(?![\p{sc=Han}\p{sc=Hiragana}\p{sc=Katakana}\p{sc=Thai}])[\p{L}\p{N}]{1,2}$/u;
+const TERM_WITH_TRIGRAM = /^ |[\p{L}\p{N}]{3}/u;
+
+const SEARCH_TERMS = sql`${sql.placeholder("searchTerms")}::text[]`;
+
+// A row matches when it contains every term, ignoring case and accents. Each
+// `searchText` below is `to_search_text(...)` of a text that starts with a space.
+
+export function getSearchTerms(search: string): string[] {
+	const words = search.normalize().split(/\s+/, MAXIMUM_WORD_COUNT);
+	// A word of under three characters has trigrams only as a word's prefix.
+	return words.map((word) => (SHORT_WORD.test(word) ? ` ${word}` : word));
+}
 
 /**
- * Matches rows that contain every word of `search`, ignoring case and accents.
- * `searchText` is `to_search_text(...)` of a text that starts with a space.
+ * For a scan: it uses no index, so a query with it can be prepared. Takes the
+ * placeholder `searchTerms`.
  */
-export function matchesSearch(searchText: SQLWrapper, search: string): SQL {
-	const conditions = getSearchTerms(search).map(
+export function containsTerms(searchText: SQLWrapper): SQL {
+	// As a subquery, the patterns are built once and not for each row.
+	return sql`${searchText} like all (array(
+		select to_search_pattern(term) from unnest(${SEARCH_TERMS}) term
+	))`;
+}
+
+/** For a trigram index. Do not prepare it: the best plan depends on `terms`. */
+export function matchesTrigrams(searchText: SQLWrapper, terms: string[]): SQL {
+	const conditions = terms.map(
 		(term) => sql`${searchText} like to_search_pattern(${term})`,
 	);
 	return sql`(${sql.join(conditions, sql` and `)})`;
 }
 
-/** The index of the first word of `search`, not counting the leading space. */
-export function findSearchIndex(searchText: SQLWrapper, search: string) {
-	const [term] = getSearchTerms(search);
+/**
+ * For an index of trigrams and `to_search_symbols(searchText)`. The symbols
+ * narrow a search that has no trigram, such as "%" or "投稿". Takes the
+ * placeholder `searchTerms`.
+ */
+export function matchesTrigramsOrSymbols(
+	searchText: SQLWrapper,
+	terms: string[],
+): SQL {
+	if (terms.some((term) => TERM_WITH_TRIGRAM.test(term))) {
+		return matchesTrigrams(searchText, terms);
+	}
+	return sql`(to_search_symbols(${searchText}) @> to_search_symbols(to_search_text(${terms.join(" ")}))
+		and ${containsTerms(searchText)})`;
+}
+
+/**
+ * The index of the first word searched for, not counting the leading space of
+ * `searchText`. Takes the placeholder `searchTerms`.
+ */
+export function findSearchIndex(searchText: SQLWrapper) {
+	const term = sql`(${SEARCH_TERMS})[1]`;
 	// strpos() counts from 1.
-	const offset = term.startsWith(" ") ? 1 : 2;
-	return sql<number>`strpos(${searchText}, to_search_text(${term})) - ${offset}`;
-}
-
-/** Whether a trigram index can narrow `search`. It cannot for "%" or "投稿". */
-export function hasTrigrams(search: string): boolean {
-	return getSearchTerms(search).some((term) =>
-		/^ |[\p{L}\p{N}]{3}/u.test(term),
-	);
-}
-
-function getSearchTerms(search: string): string[] {
-	const words = search.normalize().split(/\s+/, MAXIMUM_WORD_COUNT);
-	// A word of under three characters has trigrams only as a word's prefix.
-	return words.map((word) => (SHORT_WORD.test(word) ? ` ${word}` : word));
+	return sql<number>`strpos(${searchText}, to_search_text(${term}))
+		- case when starts_with(${term}, ' ') then 1 else 2 end`;
 }

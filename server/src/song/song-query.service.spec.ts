@@ -8,7 +8,7 @@ import {
 } from "../../test/factories/user.factory";
 import { listPagedIds } from "../../test/list-paged-ids";
 import { setupApp, type TestApp } from "../../test/setup-app";
-import { SEARCH_WINDOW_SIZE } from "./song-query.service";
+import { SEARCH_WINDOW_SIZE } from "./song-search.queries";
 
 let app: TestApp;
 let influencer: TestUser;
@@ -88,6 +88,10 @@ describe("search", () => {
 		["voss mango", "Mango Season"],
 		["МОРЕ", "Море"],
 		["東京", "夜の東京"],
+		["京 夜", "夜の東京"],
+		["🔥", "Heat 🔥"],
+		["c++", "C++"],
+		["…", "Wait..."],
 		["%", "100% Love"],
 		["_", "lo_fi"],
 		["\\", "AC\\DC"],
@@ -96,6 +100,12 @@ describe("search", () => {
 		await createSong(app, { title: "Closer", artist: "Mara Voss" });
 
 		expect(await browseSongIds({ search })).toEqual([song.id]);
+	});
+
+	it("needs the symbols of a term in their order", async () => {
+		await createSong(app, { title: "夜の東京" });
+
+		expect(await browseSongIds({ search: "京東" })).toEqual([]);
 	});
 
 	it("pages across songs inside and outside the scanned window", async () => {

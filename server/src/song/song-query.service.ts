@@ -6,24 +6,23 @@ import { MediaUrlService } from "../media/media-url.service";
 import { getNewestFirstBound } from "../pagination/cursor";
 import type { PageQuery } from "../pagination/models/page-query.dto";
 import { type Page, toPage } from "../pagination/page";
-import { matchesSearch } from "../search/search-condition";
+import { getSearchTerms } from "../search/search-condition";
 import type { BrowseSongsQuery } from "./models/song.dto";
 import type { SongResponse } from "./models/song.response";
 import {
 	HAS_GENRE,
-	IS_AFTER_CURSOR,
 	IS_BROWSABLE,
-	ROW_LIMIT,
 	selectSongPage,
 	selectSongs,
 	VIEWER_ID,
 } from "./song.queries";
-import { IS_LISTED, songs } from "./song.table";
+import { songs } from "./song.table";
 import { type SongRecord, toSongResponse } from "./song-mapping";
-import { isSongOffered, isSongReadableBy } from "./song-visibility";
-
-/** The number of newest songs that a search scans before it uses the index. */
-export const SEARCH_WINDOW_SIZE = 5000;
+import {
+	selectIndexedMatches,
+	selectRecentMatches,
+} from "./song-search.queries";
+import { isSongReadableBy } from "./song-visibility";
 
 type Viewer = { id: string; role: string };
 
@@ -42,6 +41,10 @@ function prepareQueries(database: Database) {
 		genrePage: preparePage(
 			"browse_songs_by_genre",
 			and(IS_BROWSABLE, HAS_GENRE),
+		),
+		recentMatches: selectRecentMatches(database).prepare("recent_song_matches"),
+		recentGenreMatches: selectRecentMatches(database, HAS_GENRE).prepare(
+			"recent_song_matches_by_genre",
 		),
 		ownDetail: prepareDetail("own_song", IS_OWN),
 		sharedDetail: prepareDetail("shared_song", isSongReadableBy(VIEWER_ID)),
@@ -101,41 +104,25 @@ export class SongQueryService {
 	/**
 	 * Scanning newest first is slow for a term that only old songs have, and the
 	 * trigram index is slow for a common one. So a bounded scan runs first, and
-	 * the index takes over when that does not fill the page. Neither query is
-	 * prepared, because the plan depends on the term.
+	 * the index takes over when that does not fill the page.
 	 */
 	private async searchSongs(
 		search: string,
-		parameters: ReturnType<typeof getPageParameters>,
+		pageParameters: ReturnType<typeof getPageParameters>,
 	): Promise<SongRecord[]> {
-		const isInRange = and(
-			IS_LISTED,
-			IS_AFTER_CURSOR,
-			parameters.genre && HAS_GENRE,
-		);
-		const selectCandidates = (candidates: SQL) =>
-			selectSongs(this.database)
-				.innerJoin(
-					sql`(${candidates}) candidate`,
-					sql`candidate.id = ${songs.id}`,
-				)
-				.where(isSongOffered(VIEWER_ID))
-				.orderBy(sql`candidate.created_at desc, candidate.id desc`)
-				.limit(ROW_LIMIT)
-				.execute(parameters);
-
-		const recentRecords = await selectCandidates(sql`
-			select id, created_at from (
-				select id, created_at, search_text from ${songs} where ${isInRange}
-				order by created_at desc, id desc limit ${SEARCH_WINDOW_SIZE}
-			) recent where ${matchesSearch(sql`recent.search_text`, search)}`);
-		if (recentRecords.length === parameters.rowLimit) return recentRecords;
-
-		return selectCandidates(sql`
-			with matches as materialized (
-				select id, created_at from ${songs}
-				where ${isInRange} and ${matchesSearch(songs.searchText, search)}
-			) select * from matches order by created_at desc, id desc`);
+		const searchTerms = getSearchTerms(search);
+		const parameters = { ...pageParameters, searchTerms };
+		const genreCondition = parameters.genre && HAS_GENRE;
+		const { recentMatches, recentGenreMatches } = this.queries;
+		const scanQuery = genreCondition ? recentGenreMatches : recentMatches;
+		const recentRecords = await scanQuery.execute(parameters);
+		return recentRecords.length === parameters.rowLimit
+			? recentRecords
+			: selectIndexedMatches(
+					this.database,
+					searchTerms,
+					genreCondition,
+				).execute(parameters);
 	}
 
 	private toSongPage(records: SongRecord[], viewer: Viewer, limit: number) {

@@ -87,8 +87,14 @@ export const songs = pgTable(
 		index("songs_browse_genre_index")
 			.on(table.genre, table.createdAt, table.id)
 			.where(IS_LISTED),
+		// Every search reads the whole pending list, so that is kept short.
 		index("songs_search_index")
-			.using("gin", table.searchText.op("gin_trgm_ops"))
+			.using(
+				"gin",
+				table.searchText.op("gin_trgm_ops"),
+				sql`to_search_symbols(${table.searchText})`,
+			)
+			.with({ gin_pending_list_limit: 256 })
 			.where(IS_LISTED),
 	],
 );

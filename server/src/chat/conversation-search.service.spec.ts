@@ -8,7 +8,7 @@ import { setupApp, type TestApp } from "../../test/setup-app";
 import {
 	SCANNED_CONVERSATION_COUNT,
 	SCANNED_MESSAGE_COUNT,
-} from "./conversation-search";
+} from "./conversation-search.queries";
 import type { ConversationPageResponse } from "./models/conversation.response";
 
 let app: TestApp;
@@ -81,6 +81,11 @@ describe.each([
 		["us", ["Tess Adeyemi"]],
 		["oo", []],
 		["投稿", ["Lúa Reis"]],
+		["稿投", []],
+		["夜 稿", ["Lúa Reis"]],
+		["?", ["Tess Adeyemi"]],
+		["0%", ["Lúa Reis"]],
+		["1%", []],
 		["%", ["Lúa Reis"]],
 		["％", ["Lúa Reis"]],
 		["_", []],
@@ -124,15 +129,23 @@ describe.each([
 	});
 });
 
-it("finds a match in a conversation that is too long to scan", async () => {
-	const owner = await createOwner(app);
-	const chat = await createNamedChat(owner, "Tess Adeyemi", ["The chorus"]);
-	await app.query("update conversations set last_sequence = $1 where id = $2", [
-		SCANNED_MESSAGE_COUNT + 1,
-		chat.conversationId,
-	]);
+it.each([
+	["older than", SCANNED_MESSAGE_COUNT],
+	["the oldest of", SCANNED_MESSAGE_COUNT - 1],
+])(
+	"keeps the list's order when a match is %s the scanned messages",
+	async (_name, newerMessageCount) => {
+		const owner = await createOwner(app);
+		await createNamedChat(owner, "Kit Lam", ["The chorus"]);
+		const chat = await createNamedChat(owner, "Tess Adeyemi", ["The chorus"]);
+		await createNamedChat(owner, "Lúa Reis", ["The chorus"]);
+		await app.query(
+			"update conversations set last_sequence = $1 where id = $2",
+			[1 + newerMessageCount, chat.conversationId],
+		);
 
-	const page = await searchPage(owner, { search: "chorus" });
+		const page = await searchPage(owner, { search: "chorus" });
 
-	expect(page.items).toMatchObject([{ match: { text: "The chorus" } }]);
-});
+		expect(getNames(page)).toEqual(["Lúa Reis", "Tess Adeyemi", "Kit Lam"]);
+	},
+);

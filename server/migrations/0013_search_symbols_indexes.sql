@@ -1,0 +1,4 @@
+DROP INDEX "messages_search_index";--> statement-breakpoint
+DROP INDEX "songs_search_index";--> statement-breakpoint
+CREATE INDEX "messages_search_index" ON "messages" USING gin ((array["sender_id", "recipient_id"]),"search_text" gin_trgm_ops,to_search_symbols("search_text")) WITH (gin_pending_list_limit=256);--> statement-breakpoint
+CREATE INDEX "songs_search_index" ON "songs" USING gin ("search_text" gin_trgm_ops,to_search_symbols("search_text")) WITH (gin_pending_list_limit=256) WHERE (songs.active and songs.deleted_at is null and songs.budget_cents > songs.committed_cents + songs.paid_cents);
