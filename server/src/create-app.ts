@@ -2,8 +2,11 @@ import { NestFactory } from "@nestjs/core";
 import type { NestExpressApplication } from "@nestjs/platform-express";
 import helmet from "helmet";
 import { Logger } from "nestjs-pino";
+import { pinoHttp } from "pino-http";
 import { type AppDependencies, configureAppModule } from "./app.module";
 import { ApiExceptionFilter } from "./exceptions/api-exception.filter";
+import { StablePrototypeAdapter } from "./express-adapter";
+import { getLoggerOptions } from "./logging/logging.module";
 import { FONT_DIRECTORY } from "./page/page-styles";
 import { createSocketAdapter } from "./realtime/socket-adapter";
 import { FieldValidationPipe } from "./validation/field-validation.pipe";
@@ -14,11 +17,13 @@ export async function createApp(
 ): Promise<NestExpressApplication> {
 	const app = await NestFactory.create<NestExpressApplication>(
 		configureAppModule(dependencies),
+		new StablePrototypeAdapter(),
 		{ bufferLogs: true, abortOnError: false },
 	);
 	app.useLogger(app.get(Logger));
 	app.set("trust proxy", dependencies.settings.trustedProxyCount);
 	app.set("etag", false);
+	app.use(pinoHttp(getLoggerOptions(dependencies.settings.logLevel)));
 	app.use(
 		helmet({
 			// Pages use relative URLs, and the proxy decides the scheme.

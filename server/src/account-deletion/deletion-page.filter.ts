@@ -26,7 +26,7 @@ export class DeletionPageFilter implements ExceptionFilter {
 
 	catch(error: unknown, host: ArgumentsHost): void {
 		const http = host.switchToHttp();
-		const exception = toApiException(error);
+		const exception = toApiException(error, http.getRequest<Request>().id);
 		const email: unknown = http.getRequest<Request>().body?.email;
 		const page = renderDeletionForm(
 			typeof email === "string" ? email : "",

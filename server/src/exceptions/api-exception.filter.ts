@@ -10,7 +10,7 @@ import { toApiException } from "./to-api-exception";
 export class ApiExceptionFilter implements ExceptionFilter {
 	catch(error: unknown, host: ArgumentsHost): void {
 		const response = host.switchToHttp().getResponse<Response>();
-		const exception = toApiException(error);
+		const exception = toApiException(error, response.req.id);
 		if (response.headersSent) {
 			response.destroy();
 			return;

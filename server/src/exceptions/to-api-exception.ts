@@ -1,4 +1,5 @@
 import { HttpException, HttpStatus, Logger } from "@nestjs/common";
+import type { ReqId } from "pino-http";
 import { redactError } from "../logging/redact-error";
 import { ApiException } from "./api-exception";
 
@@ -11,7 +12,10 @@ const CODES_BY_STATUS: Record<number, string> = {
 const logger = new Logger("Exception");
 
 /** An unexpected error is logged here, and its cause stays on the server. */
-export function toApiException(error: unknown): ApiException {
+export function toApiException(
+	error: unknown,
+	requestId?: ReqId,
+): ApiException {
 	if (error instanceof ApiException) {
 		return error;
 	}
@@ -21,7 +25,7 @@ export function toApiException(error: unknown): ApiException {
 	if (isClientError(error)) {
 		return fromStatus(error.status, error.message);
 	}
-	logger.error(redactError(error));
+	logger.error({ err: redactError(error), requestId });
 	return new ApiException(
 		HttpStatus.INTERNAL_SERVER_ERROR,
 		"internal_error",

@@ -38,8 +38,10 @@ export function getLoggerOptions(level: string): Options<Request, Response> {
 		LoggerModule.forRootAsync({
 			inject: [Settings],
 			useFactory: (settings: Settings) => ({
-				pinoHttp: getLoggerOptions(settings.logLevel) as Options,
-				forRoutes: ["{*path}"],
+				pinoHttp: { level: settings.logLevel },
+				// createApp() logs the calls. This module's middleware would add an
+				// AsyncLocalStorage, which slows every promise of the process.
+				forRoutes: [],
 			}),
 		}),
 	],
