@@ -3,6 +3,8 @@ import { router } from "expo-router";
 import { signIn, signOut } from "~/api/auth";
 import { getSession } from "~/state/session";
 import { getAccountStorage } from "~/utils/storage";
+import { suspendUser } from "~test/factories/request-situation";
+import { findButton } from "~test/flows/controls";
 import { createChat, getMessageTexts } from "./factories/chat";
 import { createOwner, TEST_PASSWORD, type TestUser } from "./factories/user";
 import { renderApp } from "./render-app";
@@ -13,7 +15,7 @@ async function signInAs({ email }: TestUser) {
 	await screen.findByRole("tab", { name: /^Messages/ });
 }
 
-const waitForSignOut = () => screen.findByRole("button", { name: /sign in/i });
+const waitForSignOut = () => findButton(/sign in/i);
 
 async function queueMessage(text: string) {
 	const chat = await createChat({ ownerTexts: ["Hello"] });
@@ -55,9 +57,7 @@ it("ends the session as soon as the user is suspended", async () => {
 	const { network } = await renderApp({ user: owner, location: "/messages" });
 	await network.waitForSocket();
 
-	await queryDatabase("update users set status = 'suspended' where id = $1", [
-		owner.id,
-	]);
+	await suspendUser(owner);
 
 	await waitFor(() => expect(getSession()).toBeNull());
 });

@@ -1,5 +1,6 @@
 import { screen } from "@testing-library/react-native";
 import { createDeal } from "~test/factories/request";
+import { findButton } from "~test/flows/controls";
 import { renderApp } from "~test/render-app";
 
 async function openOfferReview() {
@@ -8,7 +9,7 @@ async function openOfferReview() {
 		user: owner,
 		location: `/requests/${request.id}`,
 	});
-	const button = await screen.findByRole("button", { name: "Message" });
+	const button = await findButton("Message");
 	return { ...app, button };
 }
 

@@ -1,8 +1,8 @@
 import { screen } from "@testing-library/react-native";
-import { createEmail } from "../factories/user";
-import { fillSignUpForm } from "../flows/sign-up";
-import { renderApp } from "../render-app";
-import { queryDatabase } from "../server/environment";
+import { createEmail } from "~test/factories/user";
+import { fillSignUpForm } from "~test/flows/sign-up";
+import { renderApp } from "~test/render-app";
+import { queryDatabase } from "~test/server/environment";
 
 it("shows an error and creates no account while the terms are unticked", async () => {
 	const email = createEmail();

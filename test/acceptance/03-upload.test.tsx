@@ -1,14 +1,13 @@
 import { screen } from "@testing-library/react-native";
 import { createAudioFile } from "~test/factories/file";
 import { createOwner } from "~test/factories/user";
+import { findButton, pressButtons } from "~test/flows/controls";
+import { fillSongForm } from "~test/flows/song-form";
 import { renderApp } from "~test/render-app";
-import { fillSongForm } from "~test/song-form";
 
 it("shows an uploaded 5 MB mp3 with its budget of 500.00 remaining", async () => {
 	const app = await renderApp({ user: await createOwner() });
-	await app.actor.press(
-		await screen.findByRole("button", { name: "Upload New Song" }),
-	);
+	await pressButtons("Upload New Song");
 	await fillSongForm(app, {
 		file: createAudioFile(5 * 1024 * 1024),
 		title: "Night Ferry",
@@ -19,7 +18,7 @@ it("shows an uploaded 5 MB mp3 with its budget of 500.00 remaining", async () =>
 
 	expect(await screen.findByText("$500.00 remaining")).toBeOnTheScreen();
 	await app.actor.press(screen.getByRole("button", { name: "Back" }));
-	expect(
-		await screen.findByRole("button", { name: /Night Ferry/ }),
-	).toHaveTextContent(/\$500\.00 left of \$500\.00/);
+	expect(await findButton(/Night Ferry/)).toHaveTextContent(
+		/\$500\.00 left of \$500\.00/,
+	);
 });

@@ -1,8 +1,8 @@
 import { screen } from "@testing-library/react-native";
 import { createAudioFile } from "~test/factories/file";
 import { createOwner } from "~test/factories/user";
+import { fillSongForm } from "~test/flows/song-form";
 import { renderApp } from "~test/render-app";
-import { fillSongForm } from "~test/song-form";
 
 it("refuses a 25 MB file without starting the upload", async () => {
 	const app = await renderApp({

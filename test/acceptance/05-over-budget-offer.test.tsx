@@ -1,6 +1,7 @@
 import { screen } from "@testing-library/react-native";
-import { createDeal } from "../factories/request";
-import { findButton, renderRequest } from "../flows/request";
+import { createDeal } from "~test/factories/request";
+import { findButton } from "~test/flows/controls";
+import { renderRequest } from "~test/flows/request";
 
 it("shows an error and disables Accept for 150.00 with 100.00 remaining", async () => {
 	const { owner, request } = await createDeal({

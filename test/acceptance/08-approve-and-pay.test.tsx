@@ -1,7 +1,8 @@
 import { cleanupAsync, screen } from "@testing-library/react-native";
-import { createDeal } from "../factories/request";
-import { findButton, pressButtons, renderRequest } from "../flows/request";
-import { renderApp } from "../render-app";
+import { createDeal } from "~test/factories/request";
+import { findButton, pressButtons } from "~test/flows/controls";
+import { renderRequest } from "~test/flows/request";
+import { renderApp } from "~test/render-app";
 
 it("reaches Paid after Approve, and raises the influencer's totals", async () => {
 	const { owner, influencer, request } = await createDeal({
@@ -13,8 +14,8 @@ it("reaches Paid after Approve, and raises the influencer's totals", async () =>
 	expect(await findButton("Total Songs Used, 0")).toBeVisible();
 	await cleanupAsync();
 
-	const { actor } = await renderRequest(owner, request);
-	await pressButtons(actor, "Approve · pay $88.00", "Pay $88.00");
+	await renderRequest(owner, request);
+	await pressButtons("Approve · pay $88.00", "Pay $88.00");
 
 	expect(await screen.findByText("Paid")).toBeVisible();
 	await cleanupAsync();

@@ -1,7 +1,7 @@
 import { screen, waitFor } from "@testing-library/react-native";
-import { createChat } from "../factories/chat";
-import { createInfluencer, createOwner } from "../factories/user";
-import { renderApp } from "../render-app";
+import { createChat } from "~test/factories/chat";
+import { createInfluencer, createOwner } from "~test/factories/user";
+import { renderApp } from "~test/render-app";
 
 it("shows only the conversation whose name matches the search", async () => {
 	const influencer = await createInfluencer();

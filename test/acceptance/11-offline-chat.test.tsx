@@ -1,6 +1,6 @@
 import { screen } from "@testing-library/react-native";
-import { createChat, getMessageTexts } from "../factories/chat";
-import { renderApp } from "../render-app";
+import { createChat, getMessageTexts } from "~test/factories/chat";
+import { renderApp } from "~test/render-app";
 
 it("shows a message as Queued while offline and as Sent after reconnecting", async () => {
 	const { owner, influencer, conversation, location } = await createChat();

@@ -1,16 +1,15 @@
 import { screen } from "@testing-library/react-native";
 import { createOwner } from "~test/factories/user";
+import { pressButtons } from "~test/flows/controls";
 import { renderApp } from "~test/render-app";
 import { queryDatabase } from "~test/server/environment";
 
-it("12. Issue report: a Payment report of 30 characters is confirmed and saved as open", async () => {
+it("confirms a Payment report of 30 characters, and saves it as open", async () => {
 	const user = await createOwner();
 	const description = "My card was charged two times.";
 	const { actor } = await renderApp({ user, location: "/profile" });
 
-	await actor.press(
-		await screen.findByRole("button", { name: "Report an Issue" }),
-	);
+	await pressButtons("Report an Issue");
 	await actor.press(await screen.findByRole("radio", { name: "Payment" }));
 	await actor.paste(screen.getByLabelText("Description"), description);
 	await actor.press(screen.getByRole("button", { name: "Submit" }));

@@ -1,5 +1,6 @@
 import { screen } from "@testing-library/react-native";
 import { createInfluencer, createOwner } from "~test/factories/user";
+import { findButton, pressButtons } from "~test/flows/controls";
 import { renderApp } from "~test/render-app";
 
 const location = "/account/blocked";
@@ -34,7 +35,7 @@ it("loads the list on Retry after an error", async () => {
 			restoreRoute = network.failRoute("GET /users/me/blocks");
 		},
 	});
-	const retryButton = await screen.findByRole("button", { name: "Retry" });
+	const retryButton = await findButton("Retry");
 
 	restoreRoute();
 	await actor.press(retryButton);
@@ -43,28 +44,24 @@ it("loads the list on Retry after an error", async () => {
 });
 
 it("removes an unblocked user from the list", async () => {
-	const { actor } = await renderApp({
+	await renderApp({
 		user: await createOwnerWithBlock("Kit Lam"),
 		location,
 	});
 
-	await actor.press(
-		await screen.findByRole("button", { name: "Unblock Kit Lam" }),
-	);
+	await pressButtons("Unblock Kit Lam");
 
 	expect(await findEmptyState()).toBeOnTheScreen();
 });
 
 it("keeps the user listed when unblocking fails", async () => {
-	const { actor, network } = await renderApp({
+	const { network } = await renderApp({
 		user: await createOwnerWithBlock("Kit Lam"),
 		location,
 	});
 	network.failRoute("DELETE /users/:id/block");
 
-	await actor.press(
-		await screen.findByRole("button", { name: "Unblock Kit Lam" }),
-	);
+	await pressButtons("Unblock Kit Lam");
 
 	await screen.findByText(/Something went wrong/);
 	expect(screen.getByText("Kit Lam")).toBeOnTheScreen();

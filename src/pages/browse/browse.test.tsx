@@ -2,6 +2,7 @@ import { randomUUID } from "node:crypto";
 import { act, screen, waitFor } from "@testing-library/react-native";
 import { createSong } from "~test/factories/song";
 import { createInfluencer, createOwner } from "~test/factories/user";
+import { findButton } from "~test/flows/controls";
 import { renderApp } from "~test/render-app";
 
 /** Every test file shares one database, so a test searches for a name of its own. */
@@ -102,7 +103,7 @@ it("offers Retry when the songs cannot be loaded", async () => {
 		beforeRender: ({ network }) => network.failRoute("GET /songs"),
 	});
 
-	expect(await screen.findByRole("button", { name: "Retry" })).toBeEnabled();
+	expect(await findButton("Retry")).toBeEnabled();
 });
 
 it("says that a new search waits for a connection", async () => {

@@ -4,6 +4,7 @@ import { getStringAsync } from "expo-clipboard";
 import { openBrowserAsync } from "expo-web-browser";
 import { createChat, sendMessages } from "~test/factories/chat";
 import { createInfluencer } from "~test/factories/user";
+import { findButton } from "~test/flows/controls";
 import { renderApp } from "~test/render-app";
 
 const MESSAGES_ROUTE = "GET /conversations/:id/messages";
@@ -45,7 +46,7 @@ it("loads the messages on Retry after a failure", async () => {
 		location,
 		beforeRender: ({ network }) => network.failRoute(MESSAGES_ROUTE),
 	});
-	const retryButton = await screen.findByRole("button", { name: "Retry" });
+	const retryButton = await findButton("Retry");
 	network.restoreRoute(MESSAGES_ROUTE);
 
 	await actor.press(retryButton);
@@ -110,9 +111,7 @@ it("offers to load the earlier messages again after a failure", async () => {
 	await network.waitForSocket();
 	network.failRoute(MESSAGES_ROUTE);
 	fireEvent(screen.getByText("Line 52"), "startReached");
-	const button = await screen.findByRole("button", {
-		name: "Load earlier messages",
-	});
+	const button = await findButton("Load earlier messages");
 	network.restoreRoute(MESSAGES_ROUTE);
 
 	await actor.press(button);

@@ -5,6 +5,7 @@ import {
 	TEST_PASSWORD,
 	type TestUser,
 } from "~test/factories/user";
+import { findButton } from "~test/flows/controls";
 import { renderApp } from "~test/render-app";
 
 async function submitDeletion(user: TestUser, password = TEST_PASSWORD) {
@@ -21,9 +22,7 @@ it("deletes the account and opens Welcome", async () => {
 
 	const { device } = await submitDeletion(user);
 
-	expect(
-		await screen.findByRole("button", { name: "Sign up" }),
-	).toBeOnTheScreen();
+	expect(await findButton("Sign up")).toBeOnTheScreen();
 	expect(device.tokenStorage.read()).toBeNull();
 	await expect(user.api.get("/users/me")).rejects.toThrow("unauthorized");
 });

@@ -3,8 +3,9 @@ import { createAudioFile } from "~test/factories/file";
 import { createDeal } from "~test/factories/request";
 import { createSong } from "~test/factories/song";
 import { createOwner, type TestUser } from "~test/factories/user";
+import { findButton } from "~test/flows/controls";
+import { pickAudioFile } from "~test/flows/song-form";
 import { renderApp } from "~test/render-app";
-import { pickAudioFile } from "~test/song-form";
 
 async function renderEditor(owner: TestUser, { id }: { id: string }) {
 	const app = await renderApp({ user: owner, location: `/songs/${id}/edit` });
@@ -29,9 +30,7 @@ it("shows a saved title in My Songs", async () => {
 
 	await app.saveSong();
 
-	expect(
-		await screen.findByRole("button", { name: /High Tide/ }),
-	).toBeOnTheScreen();
+	expect(await findButton(/High Tide/)).toBeOnTheScreen();
 });
 
 it("keeps the cover, audio and requirements that were not touched", async () => {

@@ -1,4 +1,5 @@
 import { screen } from "@testing-library/react-native";
+import { findButton } from "~test/flows/controls";
 import { renderApp } from "~test/render-app";
 
 it.each([
@@ -19,7 +20,7 @@ it("loads on Retry after a failure", async () => {
 		location: "/legal/terms",
 		beforeRender: ({ network }) => network.stopReachingServer(),
 	});
-	const retryButton = await screen.findByRole("button", { name: "Retry" });
+	const retryButton = await findButton("Retry");
 	network.goOnline();
 
 	await actor.press(retryButton);

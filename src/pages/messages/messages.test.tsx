@@ -1,6 +1,7 @@
 import { screen } from "@testing-library/react-native";
 import { createChat, sendMessages } from "~test/factories/chat";
 import { createInfluencer, createOwner } from "~test/factories/user";
+import { findButton, pressButtons } from "~test/flows/controls";
 import { renderApp } from "~test/render-app";
 
 const location = "/messages";
@@ -25,14 +26,12 @@ it("shows skeletons while the list loads", async () => {
 });
 
 it("leads an influencer with no conversation to Browse", async () => {
-	const { actor } = await renderApp({
+	await renderApp({
 		user: await createInfluencer(),
 		location,
 	});
 
-	await actor.press(
-		await screen.findByRole("button", { name: "Browse Songs" }),
-	);
+	await pressButtons("Browse Songs");
 
 	expect(await screen.findByRole("tab", { name: "Browse" })).toBeSelected();
 });
@@ -54,9 +53,7 @@ it("updates the last message, the unread count and the tab badge live", async ()
 	await sendMessages(owner, conversation, ["Any news?"]);
 
 	expect(
-		await screen.findByRole("button", {
-			name: /^Mara Voss, 2 unread, Any news\?/,
-		}),
+		await findButton(/^Mara Voss, 2 unread, Any news\?/),
 	).toBeOnTheScreen();
 	expect(
 		await screen.findByRole("tab", { name: "Messages, 2 unread" }),
@@ -81,9 +78,7 @@ it("clears the unread count once the chat has been opened", async () => {
 	await screen.findByLabelText("Mara Voss: Hello");
 	await actor.press(screen.getByRole("button", { name: "Back" }));
 
-	expect(
-		await screen.findByRole("button", { name: /^Mara Voss, Hello/ }),
-	).toBeOnTheScreen();
+	expect(await findButton(/^Mara Voss, Hello/)).toBeOnTheScreen();
 	expect(
 		await screen.findByRole("tab", { name: "Messages" }),
 	).toBeOnTheScreen();
@@ -101,9 +96,7 @@ it("offers to clear a search with no results", async () => {
 	const { actor } = await openMessages(["Hello"]);
 	await actor.paste(screen.getByRole("searchbox"), "zebra");
 
-	await actor.press(
-		await screen.findByRole("button", { name: "Clear search" }),
-	);
+	await pressButtons("Clear search");
 
 	expect(await screen.findByText("Mara Voss")).toBeOnTheScreen();
 });

@@ -2,11 +2,10 @@ import { act, screen, waitFor } from "@testing-library/react-native";
 import { getThemePreference } from "~/theme/preference";
 import { createChat } from "~test/factories/chat";
 import { createInfluencer, createOwner } from "~test/factories/user";
+import { findButton, pressButtons } from "~test/flows/controls";
 import { renderApp } from "~test/render-app";
 
 const location = "/profile";
-const findButton = (name: string | RegExp) =>
-	screen.findByRole("button", { name });
 
 it("shows the name, the bio and the social accounts", async () => {
 	const user = await createInfluencer({ fullName: "Tess Adeyemi" });
@@ -32,12 +31,12 @@ it("shows the name, the bio and the social accounts", async () => {
 });
 
 it("leads an influencer without social accounts to Edit Profile", async () => {
-	const { actor } = await renderApp({
+	await renderApp({
 		user: await createInfluencer(),
 		location,
 	});
 
-	await actor.press(await findButton(/Add your social accounts/));
+	await pressButtons(/Add your social accounts/);
 
 	expect(
 		await screen.findByRole("heading", { name: "Edit Profile" }),
@@ -54,9 +53,9 @@ it.each([
 	["Privacy Policy", "Privacy Policy"],
 	["Delete Account", "Delete Account"],
 ])("opens %s", async (rowName, name) => {
-	const { actor } = await renderApp({ user: await createOwner(), location });
+	await renderApp({ user: await createOwner(), location });
 
-	await actor.press(await findButton(rowName));
+	await pressButtons(rowName);
 
 	expect(await screen.findAllByRole("heading", { name })).not.toHaveLength(0);
 });
@@ -64,7 +63,7 @@ it.each([
 it("stores the chosen theme", async () => {
 	const { actor } = await renderApp({ user: await createOwner(), location });
 
-	await actor.press(await findButton("Theme"));
+	await pressButtons("Theme");
 	await actor.press(await screen.findByRole("radio", { name: "Dark" }));
 
 	await waitFor(() => expect(getThemePreference()).toBe("dark"));
@@ -119,12 +118,12 @@ describe("Email updates", () => {
 
 describe("Sign Out", () => {
 	it("erases the session and opens Welcome", async () => {
-		const { actor, device } = await renderApp({
+		const { device } = await renderApp({
 			user: await createOwner(),
 			location,
 		});
 
-		await actor.press(await findButton("Sign Out"));
+		await pressButtons("Sign Out");
 
 		expect(await findButton("Sign in")).toBeOnTheScreen();
 		expect(device.tokenStorage.read()).toBeNull();
@@ -139,26 +138,26 @@ describe("Sign Out", () => {
 		const input = await screen.findByLabelText("Message");
 		act(() => app.network.goOffline());
 		await app.actor.paste(input, "Filming tonight.");
-		await app.actor.press(await findButton("Send"));
-		await app.actor.press(await findButton("Back"));
+		await pressButtons("Send");
+		await pressButtons("Back");
 		await app.actor.press(await screen.findByRole("tab", { name: "Profile" }));
-		await app.actor.press(await findButton("Sign Out"));
+		await pressButtons("Sign Out");
 		await screen.findByText(/^1 message hasn't been sent/);
 		return app;
 	}
 
 	it("keeps the session when discarding an unsent message is canceled", async () => {
-		const { actor, device } = await pressSignOutWithUnsentMessage();
+		const { device } = await pressSignOutWithUnsentMessage();
 
-		await actor.press(await findButton("Cancel"));
+		await pressButtons("Cancel");
 
 		expect(device.tokenStorage.read()).not.toBeNull();
 	});
 
 	it("signs out when discarding an unsent message is confirmed", async () => {
-		const { actor } = await pressSignOutWithUnsentMessage();
+		await pressSignOutWithUnsentMessage();
 
-		await actor.press(await findButton("Discard and sign out"));
+		await pressButtons("Discard and sign out");
 
 		expect(await findButton("Sign in")).toBeOnTheScreen();
 	});

@@ -2,10 +2,10 @@ import { act, screen } from "@testing-library/react-native";
 import { createDeal, createOffer } from "~test/factories/request";
 import { createSong } from "~test/factories/song";
 import { createInfluencer, createOwner } from "~test/factories/user";
+import { findButton } from "~test/flows/controls";
 import { renderApp } from "~test/render-app";
 
-const findRow = (title: string) =>
-	screen.findByRole("button", { name: new RegExp(title) });
+const findRow = (title: string) => findButton(new RegExp(title));
 
 it("shows skeletons while the songs load", async () => {
 	await renderApp({
@@ -47,17 +47,13 @@ it("counts what waits for the owner", async () => {
 
 	await renderApp({ user: owner });
 
-	expect(
-		await screen.findByRole("button", { name: /1 waiting for you/ }),
-	).toBeOnTheScreen();
+	expect(await findButton(/1 waiting for you/)).toBeOnTheScreen();
 });
 
 it("shows the payment banner until setup is done", async () => {
 	await renderApp({ user: await createOwner({ paymentOutcome: "none" }) });
 
-	expect(
-		await screen.findByRole("button", { name: /Finish payment setup/ }),
-	).toBeOnTheScreen();
+	expect(await findButton(/Finish payment setup/)).toBeOnTheScreen();
 });
 
 it("loads the songs on Retry after a failure", async () => {
@@ -67,7 +63,7 @@ it("loads the songs on Retry after a failure", async () => {
 		user: owner,
 		beforeRender: ({ network }) => network.stopReachingServer(),
 	});
-	const retryButton = await screen.findByRole("button", { name: "Retry" });
+	const retryButton = await findButton("Retry");
 
 	network.goOnline();
 	await actor.press(retryButton);

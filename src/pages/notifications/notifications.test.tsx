@@ -1,6 +1,7 @@
 import { screen, waitFor } from "@testing-library/react-native";
 import { acceptOffer, createDeal, createOffer } from "~test/factories/request";
 import { createInfluencer, createOwner } from "~test/factories/user";
+import { findButton, pressButtons } from "~test/flows/controls";
 import { renderApp } from "~test/render-app";
 
 const location = "/notifications";
@@ -8,9 +9,7 @@ const location = "/notifications";
 async function openWithOffer() {
 	const deal = await createDeal({ amountCents: 8000 });
 	const app = await renderApp({ user: deal.owner, location });
-	const row = await screen.findByRole("button", {
-		name: /Jules Park made an offer/,
-	});
+	const row = await findButton(/Jules Park made an offer/);
 	return { ...deal, ...app, row };
 }
 
@@ -39,7 +38,7 @@ it("offers Retry when the list fails to load", async () => {
 		beforeRender: ({ network }) => network.failRoute("GET /notifications"),
 	});
 
-	expect(await screen.findByRole("button", { name: "Retry" })).toBeEnabled();
+	expect(await findButton("Retry")).toBeEnabled();
 });
 
 it("names the person, the song and the amount of an unread event", async () => {
@@ -76,9 +75,7 @@ it("opens the record of a tapped event and marks it read", async () => {
 
 	await actor.press(row);
 
-	expect(
-		await screen.findByRole("button", { name: /^Accept ·/ }),
-	).toBeOnTheScreen();
+	expect(await findButton(/^Accept ·/)).toBeOnTheScreen();
 	await waitFor(async () =>
 		expect(await owner.api.get("/badges")).toMatchObject({
 			unreadNotificationCount: 0,
@@ -87,23 +84,19 @@ it("opens the record of a tapped event and marks it read", async () => {
 });
 
 it("marks every event read", async () => {
-	const { actor } = await openWithOffer();
+	await openWithOffer();
 
-	await actor.press(
-		await screen.findByRole("button", { name: "Mark all read" }),
-	);
+	await pressButtons("Mark all read");
 
 	expect(
 		await screen.findByRole("tab", { name: "Notifications" }),
 	).toBeOnTheScreen();
-	expect(
-		await screen.findByRole("button", { name: /^Jules Park made an offer/ }),
-	).toBeOnTheScreen();
+	expect(await findButton(/^Jules Park made an offer/)).toBeOnTheScreen();
 });
 
 it("disables Mark all read while offline", async () => {
 	const { network } = await openWithOffer();
-	const button = await screen.findByRole("button", { name: "Mark all read" });
+	const button = await findButton("Mark all read");
 
 	network.goOffline();
 
@@ -111,11 +104,9 @@ it("disables Mark all read while offline", async () => {
 });
 
 it("hides the alerts notice once permission is granted", async () => {
-	const { actor } = await renderApp({ user: await createOwner(), location });
+	await renderApp({ user: await createOwner(), location });
 
-	await actor.press(
-		await screen.findByRole("button", { name: "Turn on alerts" }),
-	);
+	await pressButtons("Turn on alerts");
 
 	await waitFor(() => expect(screen.queryByText("Alerts are off")).toBeNull());
 });
@@ -123,7 +114,7 @@ it("hides the alerts notice once permission is granted", async () => {
 it("lists events and offers Settings when permission is denied", async () => {
 	const { owner, influencer, request } = await createDeal();
 	await acceptOffer(owner, request);
-	const { actor, device } = await renderApp({
+	const { device } = await renderApp({
 		user: influencer,
 		location: "/inbox",
 		beforeRender: ({ device }) => {
@@ -131,9 +122,7 @@ it("lists events and offers Settings when permission is denied", async () => {
 		},
 	});
 
-	await actor.press(
-		await screen.findByRole("button", { name: "Open Settings" }),
-	);
+	await pressButtons("Open Settings");
 
 	expect(device.openSettings).toHaveBeenCalled();
 	expect(

@@ -8,6 +8,7 @@ import {
 	submitHostedPage,
 	type TestUser,
 } from "~test/factories/user";
+import { findButton, pressButtons } from "~test/flows/controls";
 import { renderApp } from "~test/render-app";
 
 const location = "/payment-setup";
@@ -23,8 +24,6 @@ function renderSetup(user: TestUser, outcome: PaymentOutcome = "active") {
 	});
 }
 
-const findButton = (name: string | RegExp) =>
-	screen.findByRole("button", { name });
 const findStatus = (status: string) =>
 	screen.findByRole("status", { name: `Status: ${status}` });
 
@@ -35,12 +34,9 @@ it.each([
 ] as const)(
 	"shows an owner's %s status after the hosted page",
 	async (outcome, status, name) => {
-		const { actor } = await renderSetup(
-			await createOwner({ paymentOutcome: "none" }),
-			outcome,
-		);
+		await renderSetup(await createOwner({ paymentOutcome: "none" }), outcome);
 
-		await actor.press(await findButton("Set up payment"));
+		await pressButtons("Set up payment");
 
 		expect(await findStatus(status)).toBeOnTheScreen();
 		expect(screen.getByRole("heading", { name })).toBeOnTheScreen();
@@ -54,11 +50,9 @@ it("shows an owner's saved card", async () => {
 });
 
 it("activates the account when an expired card is replaced", async () => {
-	const { actor } = await renderSetup(
-		await createOwner({ paymentOutcome: "restricted" }),
-	);
+	await renderSetup(await createOwner({ paymentOutcome: "restricted" }));
 
-	await actor.press(await findButton("Replace card"));
+	await pressButtons("Replace card");
 
 	expect(await findStatus("Active")).toBeOnTheScreen();
 });
@@ -67,9 +61,9 @@ it("creates the payout account in the chosen country", async () => {
 	const user = await createInfluencer({ paymentOutcome: "none" });
 	const { actor } = await renderSetup(user);
 
-	await actor.press(await findButton("Country of your bank"));
+	await pressButtons("Country of your bank");
 	await actor.press(await screen.findByRole("radio", { name: "Germany" }));
-	await actor.press(await findButton("Set up payouts"));
+	await pressButtons("Set up payouts");
 
 	await findStatus("Active");
 	expect(await user.api.post("/payment-account/refresh")).toMatchObject({
@@ -79,11 +73,9 @@ it("creates the payout account in the chosen country", async () => {
 
 it("requires a country when payouts do not reach the device's region", async () => {
 	const regionCode = jest.replaceProperty(deviceLocale, "regionCode", "JP");
-	const { actor } = await renderSetup(
-		await createInfluencer({ paymentOutcome: "none" }),
-	);
+	await renderSetup(await createInfluencer({ paymentOutcome: "none" }));
 
-	await actor.press(await findButton("Set up payouts"));
+	await pressButtons("Set up payouts");
 
 	expect(await screen.findByRole("alert")).toHaveTextContent(
 		"Choose the country of your bank.",
@@ -92,15 +84,15 @@ it("requires a country when payouts do not reach the device's region", async () 
 });
 
 it("reopens the hosted page to change bank details", async () => {
-	const { actor, device } = await renderSetup(await createInfluencer());
+	const { device } = await renderSetup(await createInfluencer());
 
-	await actor.press(await findButton("Change bank details"));
+	await pressButtons("Change bank details");
 
 	await waitFor(() => expect(device.openHostedPage).toHaveBeenCalledTimes(1));
 });
 
 it("says that the provider is down when the hosted page cannot open", async () => {
-	const { actor, network } = await renderSetup(
+	const { network } = await renderSetup(
 		await createOwner({ paymentOutcome: "none" }),
 	);
 	network.failRoute("POST /payment-account/onboarding", {
@@ -108,7 +100,7 @@ it("says that the provider is down when the hosted page cannot open", async () =
 		code: "provider_unavailable",
 	});
 
-	await actor.press(await findButton("Set up payment"));
+	await pressButtons("Set up payment");
 
 	expect(await screen.findByRole("alert")).toHaveTextContent(
 		/payment provider/,
@@ -139,11 +131,9 @@ it("disables setup while offline", async () => {
 });
 
 it("goes home, under the banner, when setup is skipped", async () => {
-	const { actor } = await renderSetup(
-		await createOwner({ paymentOutcome: "none" }),
-	);
+	await renderSetup(await createOwner({ paymentOutcome: "none" }));
 
-	await actor.press(await findButton("Skip for now"));
+	await pressButtons("Skip for now");
 
 	expect(await screen.findByRole("tab", { name: "My Songs" })).toBeSelected();
 	expect(await findButton(/Finish payment setup/)).toBeOnTheScreen();

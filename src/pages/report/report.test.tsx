@@ -3,6 +3,7 @@ import { fireEvent, screen, within } from "@testing-library/react-native";
 import { createChat } from "~test/factories/chat";
 import { createDeal } from "~test/factories/request";
 import { createOwner, type TestUser } from "~test/factories/user";
+import { pressButtons } from "~test/flows/controls";
 import { renderApp } from "~test/render-app";
 import { queryDatabase } from "~test/server/environment";
 
@@ -12,9 +13,7 @@ async function fillReport(user: TestUser, description = DESCRIPTION) {
 	const app = await renderApp({ user, location: "/report" });
 	await app.actor.press(await screen.findByRole("radio", { name: "Content" }));
 	fireEvent.changeText(screen.getByLabelText("Description"), description);
-	const pressButton = async (name: string | RegExp) =>
-		app.actor.press(await screen.findByRole("button", { name }));
-	return { ...app, pressButton };
+	return app;
 }
 
 async function getSavedRelatedId(user: TestUser) {
@@ -47,12 +46,9 @@ it.each([
 	[19, "Use at least 20 characters."],
 	[1001, "Use at most 1000 characters."],
 ])("refuses a description of %i characters", async (length, message) => {
-	const { pressButton } = await fillReport(
-		await createOwner(),
-		"a".repeat(length),
-	);
+	await fillReport(await createOwner(), "a".repeat(length));
 
-	await pressButton("Submit");
+	await pressButtons("Submit");
 
 	expect(await screen.findByRole("alert")).toHaveTextContent(message);
 });
@@ -62,13 +58,13 @@ it.each([
 	["Songs", "song"],
 ] as const)("saves a record picked under %s", async (kindName, recordName) => {
 	const deal = await createDeal();
-	const { actor, pressButton } = await fillReport(deal.owner);
+	const { actor } = await fillReport(deal.owner);
 
-	await pressButton(/^Choose a request/);
+	await pressButtons(/^Choose a request/);
 	await actor.press(await screen.findByRole("radio", { name: kindName }));
 	const picker = within(screen.getByLabelText("Related to"));
 	await actor.press(await picker.findByRole("button", { name: /Low Tide/ }));
-	await pressButton("Submit");
+	await pressButtons("Submit");
 
 	expect(await getSavedRelatedId(deal.owner)).toBe(deal[recordName].id);
 });
@@ -77,24 +73,24 @@ it("saves a conversation picked under Chats", async () => {
 	const { influencer, conversation } = await createChat({
 		ownerTexts: ["Hello"],
 	});
-	const { actor, pressButton } = await fillReport(influencer);
+	const { actor } = await fillReport(influencer);
 
-	await pressButton(/^Choose a request/);
+	await pressButtons(/^Choose a request/);
 	await actor.press(await screen.findByRole("radio", { name: "Chats" }));
-	await pressButton(/Mara Voss/);
-	await pressButton("Submit");
+	await pressButtons(/Mara Voss/);
+	await pressButtons("Submit");
 
 	expect(await getSavedRelatedId(influencer)).toBe(conversation.id);
 });
 
 it("saves no record after the picked one is removed", async () => {
 	const { owner } = await createDeal();
-	const { pressButton } = await fillReport(owner);
-	await pressButton(/^Choose a request/);
-	await pressButton(/Jules Park/);
+	await fillReport(owner);
+	await pressButtons(/^Choose a request/);
+	await pressButtons(/Jules Park/);
 
-	await pressButton(/^Remove Low Tide/);
-	await pressButton("Submit");
+	await pressButtons(/^Remove Low Tide/);
+	await pressButtons("Submit");
 
 	expect(await getSavedRelatedId(owner)).toBeNull();
 });
@@ -115,22 +111,22 @@ it("asks to remove a linked record that the server refuses", async () => {
 });
 
 it("says that there is no record to pick", async () => {
-	const { pressButton } = await fillReport(await createOwner());
+	await fillReport(await createOwner());
 
-	await pressButton(/^Choose a request/);
+	await pressButtons(/^Choose a request/);
 
 	expect(await screen.findByText(/^Nothing here yet/)).toBeOnTheScreen();
 });
 
 it("says when to try again after too many reports, and keeps the text", async () => {
-	const { network, pressButton } = await fillReport(await createOwner());
+	const { network } = await fillReport(await createOwner());
 	network.failRoute("POST /reports", {
 		status: 429,
 		code: "rate_limited",
 		retryAfterSeconds: 600,
 	});
 
-	await pressButton("Submit");
+	await pressButtons("Submit");
 
 	expect(await screen.findByRole("alert")).toHaveTextContent(/in 10 minutes/);
 	expect(screen.getByLabelText("Description")).toHaveDisplayValue(DESCRIPTION);

@@ -3,7 +3,8 @@ import { getStringAsync } from "expo-clipboard";
 import { openBrowserAsync } from "expo-web-browser";
 import { Share } from "react-native";
 import { createDeal } from "~test/factories/request";
-import { pressButtons, renderRequest } from "~test/flows/request";
+import { pressButtons } from "~test/flows/controls";
+import { renderRequest } from "~test/flows/request";
 
 let deal: Awaited<ReturnType<typeof createDeal>>;
 
@@ -12,9 +13,9 @@ beforeAll(async () => {
 });
 
 it("downloads the audio under the song's name", async () => {
-	const { actor, device } = await renderRequest(deal.influencer, deal.request);
+	const { device } = await renderRequest(deal.influencer, deal.request);
 
-	await pressButtons(actor, "Download the audio");
+	await pressButtons("Download the audio");
 
 	expect(device.saveFile).toHaveBeenCalledWith(
 		expect.stringContaining(".mp3?"),
@@ -23,26 +24,26 @@ it("downloads the audio under the song's name", async () => {
 });
 
 it("reports a failed download", async () => {
-	const { actor, device } = await renderRequest(deal.influencer, deal.request);
+	const { device } = await renderRequest(deal.influencer, deal.request);
 	device.saveFile.mockRejectedValue(new Error("UnableToDownload"));
 
-	await pressButtons(actor, "Download the audio");
+	await pressButtons("Download the audio");
 
 	expect(await screen.findByText(/couldn't be downloaded/)).toBeOnTheScreen();
 });
 
 it("copies a caption that starts with #ad and credits the song", async () => {
-	const { actor } = await renderRequest(deal.influencer, deal.request);
+	await renderRequest(deal.influencer, deal.request);
 
-	await pressButtons(actor, "Copy the caption");
+	await pressButtons("Copy the caption");
 
 	expect(await getStringAsync()).toBe("#ad Song: “Low Tide” by Mara Voss");
 });
 
 it("opens the license for the owner", async () => {
-	const { actor } = await renderRequest(deal.owner, deal.request);
+	await renderRequest(deal.owner, deal.request);
 
-	await pressButtons(actor, "Open the license");
+	await pressButtons("Open the license");
 
 	expect(openBrowserAsync).toHaveBeenCalledWith(deal.request.licenseUrl);
 });
@@ -51,9 +52,9 @@ it("shares the license's address", async () => {
 	const share = jest
 		.spyOn(Share, "share")
 		.mockResolvedValue({ action: "sharedAction" });
-	const { actor } = await renderRequest(deal.influencer, deal.request);
+	await renderRequest(deal.influencer, deal.request);
 
-	await pressButtons(actor, "Share the license");
+	await pressButtons("Share the license");
 
 	expect(share).toHaveBeenCalledWith({ message: deal.request.licenseUrl });
 });

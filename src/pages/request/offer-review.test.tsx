@@ -6,7 +6,8 @@ import {
 	suspendUser,
 } from "~test/factories/request-situation";
 import { createOwner } from "~test/factories/user";
-import { findButton, pressButtons, renderRequest } from "~test/flows/request";
+import { findButton, pressButtons } from "~test/flows/controls";
+import { renderRequest } from "~test/flows/request";
 
 it("shows the influencer's bio, accounts and track record", async () => {
 	const influencer = await createInfluencerWithProfile();
@@ -36,9 +37,9 @@ it("shows the fee, the budget left and the automatic approval before Accept", as
 
 it("rejects without a reason", async () => {
 	const { owner, request } = await createDeal();
-	const { actor } = await renderRequest(owner, request);
+	await renderRequest(owner, request);
 
-	await pressButtons(actor, "Reject", "Reject offer");
+	await pressButtons("Reject", "Reject offer");
 
 	expect(await screen.findByText("You rejected the offer")).toBeVisible();
 });
@@ -47,14 +48,14 @@ it("refuses an accept when the amount changed after the sheet opened", async () 
 	const { owner, influencer, request } = await createDeal({
 		amountCents: 8000,
 	});
-	const { actor } = await renderRequest(owner, request);
-	await pressButtons(actor, "Accept · $88.00 total");
+	await renderRequest(owner, request);
+	await pressButtons("Accept · $88.00 total");
 
 	await influencer.api.post("/requests/{id}/revise", {
 		path: { id: request.id },
 		body: { amountCents: 20_000 },
 	});
-	await pressButtons(actor, "Confirm · $88.00 total");
+	await pressButtons("Confirm · $88.00 total");
 
 	expect(await screen.findByText(/The amount has changed/)).toBeOnTheScreen();
 	expect(await findButton("Accept · $220.00 total")).toBeVisible();
@@ -64,9 +65,9 @@ it("refuses an accept when the amount changed after the sheet opened", async () 
 it("leads an owner without a card to payment setup after Accept", async () => {
 	const owner = await createOwner({ paymentOutcome: "none" });
 	const { request } = await createDeal({ owner });
-	const { actor } = await renderRequest(owner, request);
+	await renderRequest(owner, request);
 
-	await pressButtons(actor, /^Accept/, /^Confirm/);
+	await pressButtons(/^Accept/, /^Confirm/);
 
 	expect(
 		await screen.findByRole("heading", { name: "Payment Setup" }),
@@ -75,10 +76,10 @@ it("leads an owner without a card to payment setup after Accept", async () => {
 
 it("disables Reject while Accept is being sent", async () => {
 	const { owner, request } = await createDeal();
-	const { actor, network } = await renderRequest(owner, request);
+	const { network } = await renderRequest(owner, request);
 	network.hangRoute("POST /requests/:id/accept");
 
-	await pressButtons(actor, /^Accept/, /^Confirm/);
+	await pressButtons(/^Accept/, /^Confirm/);
 
 	expect(
 		await screen.findByRole("button", { name: /^Accept/, busy: true }),

@@ -5,7 +5,8 @@ import {
 	setUpPaymentAccount,
 	submitHostedPage,
 } from "~test/factories/user";
-import { findButton, pressButtons, renderRequest } from "~test/flows/request";
+import { findButton, pressButtons } from "~test/flows/controls";
+import { renderRequest } from "~test/flows/request";
 
 async function createDealNeedingAuthentication() {
 	const owner = await createOwner({
@@ -16,10 +17,10 @@ async function createDealNeedingAuthentication() {
 
 it("names a declined card, and leads to payment setup", async () => {
 	const { owner, request } = await createDeal({ status: "payment_failed" });
-	const { actor } = await renderRequest(owner, request);
+	await renderRequest(owner, request);
 	expect(await screen.findByText("Your card was declined")).toBeVisible();
 
-	await pressButtons(actor, "Update card");
+	await pressButtons("Update card");
 
 	expect(
 		await screen.findByRole("heading", { name: "Payment Setup" }),
@@ -29,18 +30,18 @@ it("names a declined card, and leads to payment setup", async () => {
 it("pays on a retry with a new card", async () => {
 	const { owner, request } = await createDeal({ status: "payment_failed" });
 	await setUpPaymentAccount(owner, "active");
-	const { actor } = await renderRequest(owner, request);
+	await renderRequest(owner, request);
 
-	await pressButtons(actor, "Retry · pay $88.00");
+	await pressButtons("Retry · pay $88.00");
 
 	expect(await screen.findByText("Paid")).toBeVisible();
 });
 
 it("says so when a retry is declined again", async () => {
 	const { owner, request } = await createDeal({ status: "payment_failed" });
-	const { actor } = await renderRequest(owner, request);
+	await renderRequest(owner, request);
 
-	await pressButtons(actor, "Retry · pay $88.00");
+	await pressButtons("Retry · pay $88.00");
 
 	expect(
 		await screen.findByText("The payment didn't go through."),
@@ -49,21 +50,21 @@ it("says so when a retry is declined again", async () => {
 
 it("pays through the bank's page", async () => {
 	const { owner, request } = await createDealNeedingAuthentication();
-	const { actor, device } = await renderRequest(owner, request);
+	const { device } = await renderRequest(owner, request);
 	device.openHostedPage.mockImplementation((url) =>
 		submitHostedPage(url, "succeeded"),
 	);
 
-	await pressButtons(actor, "Confirm $88.00 with your bank");
+	await pressButtons("Confirm $88.00 with your bank");
 
 	expect(await screen.findByText("Paid")).toBeVisible();
 });
 
 it("offers the bank's page again after it was closed", async () => {
 	const { owner, request } = await createDealNeedingAuthentication();
-	const { actor } = await renderRequest(owner, request);
+	await renderRequest(owner, request);
 
-	await pressButtons(actor, "Confirm $88.00 with your bank");
+	await pressButtons("Confirm $88.00 with your bank");
 
 	await screen.findByText("The payment didn't go through.");
 	expect(await findButton("Confirm $88.00 with your bank")).toBeVisible();

@@ -4,7 +4,8 @@ import { AccessibilityInfo } from "react-native";
 import { createDeal } from "~test/factories/request";
 import { createProofInReview } from "~test/factories/request-situation";
 import { createOwner } from "~test/factories/user";
-import { findButton, pressButtons, renderRequest } from "~test/flows/request";
+import { findButton, pressButtons } from "~test/flows/controls";
+import { renderRequest } from "~test/flows/request";
 
 it("opens a labelled link in the browser", async () => {
 	const url = "https://www.tiktok.com/@tessmoves/video/5101";
@@ -54,9 +55,9 @@ it("disables Approve and says why without a payment account", async () => {
 
 it("announces Paid once the payment has settled", async () => {
 	const { owner, request } = await createDeal({ status: "proof_submitted" });
-	const { actor } = await renderRequest(owner, request);
+	await renderRequest(owner, request);
 
-	await pressButtons(actor, /^Approve/, /^Pay /);
+	await pressButtons(/^Approve/, /^Pay /);
 
 	await waitFor(() =>
 		expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(

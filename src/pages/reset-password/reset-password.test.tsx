@@ -1,5 +1,6 @@
 import { screen, waitFor } from "@testing-library/react-native";
 import { createApiClient, createOwner } from "~test/factories/user";
+import { pressButtons } from "~test/flows/controls";
 import { renderApp } from "~test/render-app";
 import { readServerLog } from "~test/server/environment";
 
@@ -12,7 +13,7 @@ async function requestCode() {
 	await actor.press(
 		screen.getByRole("link", { name: "Forgot your password?" }),
 	);
-	await actor.press(await screen.findByRole("button", { name: "Send code" }));
+	await pressButtons("Send code");
 
 	async function submitCode(code: string) {
 		await actor.paste(await screen.findByLabelText("Code"), code);

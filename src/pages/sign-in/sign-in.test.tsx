@@ -1,11 +1,11 @@
 import { screen } from "@testing-library/react-native";
+import { suspendUser } from "~test/factories/request-situation";
 import {
 	createInfluencer,
 	createOwner,
 	TEST_PASSWORD,
 } from "~test/factories/user";
 import { renderApp } from "~test/render-app";
-import { queryDatabase } from "~test/server/environment";
 
 async function openFilledForm(email: string, password = TEST_PASSWORD) {
 	const app = await renderApp({ location: "/sign-in" });
@@ -52,9 +52,7 @@ it("says when to try again after a rate limit", async () => {
 
 it("shows the suspended screen to a suspended user", async () => {
 	const { id, email } = await createOwner();
-	await queryDatabase("update users set status = 'suspended' where id = $1", [
-		id,
-	]);
+	await suspendUser({ id });
 	const { submit } = await openFilledForm(email);
 
 	await submit();

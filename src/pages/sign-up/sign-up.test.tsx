@@ -1,5 +1,6 @@
 import { screen } from "@testing-library/react-native";
 import { createEmail, createOwner } from "~test/factories/user";
+import { pressButtons } from "~test/flows/controls";
 import { fillSignUpForm } from "~test/flows/sign-up";
 import { renderApp } from "~test/render-app";
 import { queryDatabase } from "~test/server/environment";
@@ -99,7 +100,7 @@ it("disables Submit while the account is being created", async () => {
 
 it("asks before Back discards the input", async () => {
 	const { actor } = await renderApp();
-	await actor.press(await screen.findByRole("button", { name: "Sign up" }));
+	await pressButtons("Sign up");
 	await fillSignUpForm(actor);
 
 	await actor.press(screen.getByRole("button", { name: "Back" }));

@@ -7,10 +7,8 @@ import {
 	createOwner,
 	type TestUser,
 } from "~test/factories/user";
+import { findButton, pressButtons } from "~test/flows/controls";
 import { renderApp } from "~test/render-app";
-
-const findButton = (name: string | RegExp) =>
-	screen.findByRole("button", { name });
 
 async function openSong({ id }: { id: string }, influencer?: TestUser) {
 	const user = influencer ?? (await createInfluencer());
@@ -113,9 +111,9 @@ it("says that a hidden song is not here", async () => {
 
 it("opens a chat with the owner", async () => {
 	const owner = await createOwner({ fullName: "Mara Voss" });
-	const { actor } = await openSong(await createSong(owner));
+	await openSong(await createSong(owner));
 
-	await actor.press(await findButton("Message"));
+	await pressButtons("Message");
 
 	expect(
 		await screen.findByRole("heading", { name: "Mara Voss" }),
@@ -123,9 +121,9 @@ it("opens a chat with the owner", async () => {
 });
 
 it("offers a report in its menu", async () => {
-	const { actor } = await openSong(await createSong(await createOwner()));
+	await openSong(await createSong(await createOwner()));
 
-	await actor.press(await findButton("More options"));
+	await pressButtons("More options");
 
 	expect(await findButton(/Report/)).toBeEnabled();
 });

@@ -6,21 +6,15 @@ import {
 	createOwner,
 	type TestUser,
 } from "~test/factories/user";
+import { findButton, pressButtons } from "~test/flows/controls";
 import { renderApp } from "~test/render-app";
-
-const findButton = (name: string | RegExp) =>
-	screen.findByRole("button", { name });
 
 /** Opens the song from its row in My Songs. */
 async function openSong(owner: TestUser, { title }: { title: string }) {
 	const app = await renderApp({ user: owner });
-	await app.actor.press(await findButton(new RegExp(title)));
+	await pressButtons(new RegExp(title));
 	await screen.findByRole("heading", { name: title });
-	return {
-		...app,
-		pressButton: async (name: string | RegExp) =>
-			app.actor.press(await findButton(name)),
-	};
+	return app;
 }
 
 async function openNewSong() {
@@ -34,10 +28,10 @@ it("paints from the list before the song's own request is answered", async () =>
 		title: "Low Tide",
 		budgetCents: 50_000,
 	});
-	const { actor, network } = await renderApp({ user: owner });
+	const { network } = await renderApp({ user: owner });
 	network.hangRoute(`GET /songs/${song.id}`);
 
-	await actor.press(await findButton(/Low Tide/));
+	await pressButtons(/Low Tide/);
 
 	expect(screen.getByText("$500.00 remaining")).toBeOnTheScreen();
 });
@@ -98,7 +92,7 @@ describe("the offers", () => {
 		await createOffer(influencer, song, { amountCents: 12_000 });
 		const app = await openSong(owner, song);
 
-		await app.pressButton(/^Sort/);
+		await pressButtons(/^Sort/);
 		await app.actor.press(
 			await screen.findByRole("radio", { name: /amount/i }),
 		);
@@ -162,22 +156,22 @@ describe("the offers", () => {
 
 describe("the menu", () => {
 	it("deactivates the song", async () => {
-		const app = await openNewSong();
+		await openNewSong();
 
-		await app.pressButton("More options");
-		await app.pressButton("Deactivate");
+		await pressButtons("More options");
+		await pressButtons("Deactivate");
 
 		expect(await screen.findByText(/hidden from Browse/)).toBeOnTheScreen();
 	});
 
 	it("deletes the song after a confirmation", async () => {
 		const { owner, song } = await createDeal({ status: "offered" });
-		const app = await openSong(owner, song);
+		await openSong(owner, song);
 
-		await app.pressButton("More options");
-		await app.pressButton("Delete song");
+		await pressButtons("More options");
+		await pressButtons("Delete song");
 		await screen.findByText(/Its waiting offer will be rejected/);
-		await app.pressButton("Delete song");
+		await pressButtons("Delete song");
 
 		expect(
 			await screen.findByRole("heading", { name: "Upload your first song" }),
@@ -186,9 +180,9 @@ describe("the menu", () => {
 
 	it("says why a song with an open deal cannot be edited or deleted", async () => {
 		const { owner, song } = await createDeal({ status: "accepted" });
-		const app = await openSong(owner, song);
+		await openSong(owner, song);
 
-		await app.pressButton("More options");
+		await pressButtons("More options");
 
 		expect(await findButton("Add budget")).toBeEnabled();
 		for (const name of ["Edit song", "Delete song"]) {
@@ -202,7 +196,7 @@ describe("the menu", () => {
 		const app = await openNewSong();
 		act(() => app.network.goOffline());
 
-		await app.pressButton("More options");
+		await pressButtons("More options");
 
 		expect(await findButton("Deactivate")).toBeDisabled();
 	});
@@ -211,8 +205,8 @@ describe("the menu", () => {
 		const app = await openNewSong();
 		app.network.failRoute("PATCH /songs/:id");
 
-		await app.pressButton("More options");
-		await app.pressButton("Deactivate");
+		await pressButtons("More options");
+		await pressButtons("Deactivate");
 
 		expect(await screen.findByText(/Something went wrong/)).toBeOnTheScreen();
 	});

@@ -3,6 +3,7 @@ import axios from "axios";
 import { openURL } from "expo-linking";
 import { createDeal } from "~test/factories/request";
 import { createOwner } from "~test/factories/user";
+import { findButton } from "~test/flows/controls";
 import { renderApp } from "~test/render-app";
 
 jest.mock("expo-linking", () => ({
@@ -11,8 +12,7 @@ jest.mock("expo-linking", () => ({
 }));
 
 const location = "/account/statements";
-const findDownloadButton = () =>
-	screen.findByRole("button", { name: /^Download the CSV for/ });
+const findDownloadButton = () => findButton(/^Download the CSV for/);
 
 it("opens a CSV file with the year's payments", async () => {
 	const { influencer } = await createDeal({

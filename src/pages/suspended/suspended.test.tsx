@@ -1,13 +1,12 @@
 import { screen } from "@testing-library/react-native";
+import { suspendUser } from "~test/factories/request-situation";
 import { createOwner } from "~test/factories/user";
+import { findButton, pressButtons } from "~test/flows/controls";
 import { renderApp } from "~test/render-app";
-import { queryDatabase } from "~test/server/environment";
 
 async function renderSuspendedApp() {
 	const user = await createOwner();
-	await queryDatabase("update users set status = 'suspended' where id = $1", [
-		user.id,
-	]);
+	await suspendUser(user);
 	return renderApp({ user });
 }
 
@@ -18,11 +17,9 @@ it("tells a signed-in user whom to write to", async () => {
 });
 
 it("closes to Welcome", async () => {
-	const { actor } = await renderSuspendedApp();
+	await renderSuspendedApp();
 
-	await actor.press(await screen.findByRole("button", { name: "Close" }));
+	await pressButtons("Close");
 
-	expect(
-		await screen.findByRole("button", { name: "Sign up" }),
-	).toBeOnTheScreen();
+	expect(await findButton("Sign up")).toBeOnTheScreen();
 });

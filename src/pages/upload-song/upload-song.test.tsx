@@ -1,8 +1,9 @@
 import { act, screen, waitFor } from "@testing-library/react-native";
 import { createAudioFile, getCoverFile } from "~test/factories/file";
 import { createOwner } from "~test/factories/user";
+import { pressButtons } from "~test/flows/controls";
+import { fillSongForm, pickAudioFile } from "~test/flows/song-form";
 import { renderApp } from "~test/render-app";
-import { fillSongForm, pickAudioFile } from "~test/song-form";
 
 async function renderUpload() {
 	const owner = await createOwner();
@@ -10,8 +11,6 @@ async function renderUpload() {
 	await screen.findByLabelText("Title");
 	return {
 		...app,
-		pressButton: async (name: string) =>
-			app.actor.press(await screen.findByRole("button", { name })),
 		getSongs: async () => (await owner.api.get("/songs/mine")).items,
 	};
 }
@@ -39,9 +38,9 @@ describe("before the upload", () => {
 	});
 
 	it("names every missing field", async () => {
-		const app = await renderUpload();
+		await renderUpload();
 
-		await app.pressButton("Upload song");
+		await pressButtons("Upload song");
 
 		expect(await findAlert("Choose an audio file.")).toBeOnTheScreen();
 		expect(await findAlert("Choose a genre.")).toBeOnTheScreen();
@@ -62,7 +61,7 @@ describe("before the upload", () => {
 		const app = await renderUpload();
 		await app.actor.paste(screen.getByLabelText(label), text);
 
-		await app.pressButton("Upload song");
+		await pressButtons("Upload song");
 
 		expect(await findAlert(expected)).toBeOnTheScreen();
 	});
@@ -79,8 +78,8 @@ describe("before the upload", () => {
 		const app = await renderUpload();
 		app.device.pickAudio.mockResolvedValue({ status: "denied" });
 
-		await app.pressButton("Choose audio file");
-		await app.pressButton("Open Settings");
+		await pressButtons("Choose audio file");
+		await pressButtons("Open Settings");
 
 		await waitFor(() => expect(app.device.openSettings).toHaveBeenCalled());
 	});
@@ -94,9 +93,9 @@ describe("before the upload", () => {
 	});
 
 	it("closes an untouched form without asking", async () => {
-		const app = await renderUpload();
+		await renderUpload();
 
-		await app.pressButton("Back");
+		await pressButtons("Back");
 
 		expect(
 			await screen.findByRole("heading", { name: "My Songs" }),
@@ -107,7 +106,7 @@ describe("before the upload", () => {
 		const app = await renderUpload();
 		await pickAudioFile(app, createAudioFile());
 
-		await app.pressButton("Back");
+		await pressButtons("Back");
 
 		expect(await screen.findByText("Discard your changes?")).toBeOnTheScreen();
 	});
@@ -119,7 +118,7 @@ describe("during the upload", () => {
 		await fillSongForm(app);
 		app.network.hangRoute("POST /songs/media");
 
-		await app.pressButton("Upload song");
+		await pressButtons("Upload song");
 
 		expect(
 			await screen.findByRole("progressbar", { name: "Upload progress" }),
@@ -132,7 +131,7 @@ describe("during the upload", () => {
 		await fillSongForm(app);
 		const file = getCoverFile();
 		app.device.pickSquareImage.mockResolvedValue({ status: "picked", file });
-		await app.pressButton("Choose cover image");
+		await pressButtons("Choose cover image");
 		await app.actor.paste(
 			screen.getByLabelText("Brief (optional)"),
 			"Use the drop",
@@ -144,7 +143,7 @@ describe("during the upload", () => {
 			"tiktok.com/music/night-ferry-1",
 		);
 
-		await app.pressButton("Upload song");
+		await pressButtons("Upload song");
 
 		await findSongDetail();
 		expect(await app.getSongs()).toMatchObject([
@@ -165,7 +164,7 @@ describe("during the upload", () => {
 		const image = { ...getCoverFile(), name: "renamed.mp3", sizeBytes: 9000 };
 		await fillSongForm(app, { file: image });
 
-		await app.pressButton("Upload song");
+		await pressButtons("Upload song");
 
 		expect(await findAlert(/isn't a playable MP3 or M4A/)).toBeOnTheScreen();
 	});
@@ -176,11 +175,11 @@ describe("after a failure", () => {
 		const app = await renderUpload();
 		await fillSongForm(app, { title: "Night Ferry" });
 		const restoreRoute = app.network.failRoute("POST /songs/media");
-		await app.pressButton("Upload song");
+		await pressButtons("Upload song");
 		await findAlert(/Something went wrong/);
 
 		restoreRoute();
-		await app.pressButton("Retry");
+		await pressButtons("Retry");
 
 		await findSongDetail();
 		expect(await app.getSongs()).toMatchObject([{ title: "Night Ferry" }]);
@@ -190,12 +189,12 @@ describe("after a failure", () => {
 		const app = await renderUpload();
 		await fillSongForm(app);
 		const restoreRoute = app.network.failRoute("POST /songs");
-		await app.pressButton("Upload song");
+		await pressButtons("Upload song");
 		await findAlert(/Something went wrong/);
 
 		restoreRoute();
 		await app.actor.paste(screen.getByLabelText("Title"), "Day Ferry");
-		await app.pressButton("Retry");
+		await pressButtons("Retry");
 
 		await findSongDetail();
 		expect(app.network.countRequests("POST /songs/media")).toBe(1);
@@ -209,11 +208,11 @@ describe("after a failure", () => {
 			status: 422,
 			fieldErrors: { audioId: "upload_not_found" },
 		});
-		await app.pressButton("Upload song");
+		await pressButtons("Upload song");
 		await findAlert(/expired/);
 
 		restoreRoute();
-		await app.pressButton("Upload song");
+		await pressButtons("Upload song");
 
 		await findSongDetail();
 		expect(app.network.countRequests("POST /songs/media")).toBe(2);

@@ -3,10 +3,8 @@ import { act, screen } from "@testing-library/react-native";
 import { openBrowserAsync } from "expo-web-browser";
 import { createDeal } from "~test/factories/request";
 import { createInfluencer, createOwner } from "~test/factories/user";
+import { findButton, pressButtons } from "~test/flows/controls";
 import { renderApp } from "~test/render-app";
-
-const findButton = (name: string | RegExp) =>
-	screen.findByRole("button", { name });
 
 async function openInfluencerProfile() {
 	const user = await createOwner();
@@ -38,9 +36,9 @@ it("labels follower counts as self-reported", async () => {
 });
 
 it("opens a social account in the browser", async () => {
-	const { actor } = await openInfluencerProfile();
+	await openInfluencerProfile();
 
-	await actor.press(await findButton(/@tess/));
+	await pressButtons(/@tess/);
 
 	expect(openBrowserAsync).toHaveBeenCalledWith("https://x.com/tess");
 });
@@ -63,23 +61,23 @@ it("shows an owner's track record", async () => {
 
 it("opens the chat with the user", async () => {
 	const { owner, influencer } = await createDeal();
-	const { actor } = await renderApp({
+	await renderApp({
 		user: owner,
 		location: `/users/${influencer.id}`,
 	});
 
-	await actor.press(await findButton("Message"));
+	await pressButtons("Message");
 
 	expect(await findButton("Send")).toBeOnTheScreen();
 });
 
 it("blocks the user after a confirmation", async () => {
-	const { actor, user, influencer } = await openInfluencerProfile();
+	const { user, influencer } = await openInfluencerProfile();
 
-	await actor.press(await findButton("More options"));
-	await actor.press(await findButton("Block"));
+	await pressButtons("More options");
+	await pressButtons("Block");
 	await screen.findByRole("heading", { name: "Block Tess Adeyemi?" });
-	await actor.press(await findButton("Block"));
+	await pressButtons("Block");
 
 	expect(await findButton("Unblock Tess Adeyemi")).toBeOnTheScreen();
 	const { items } = await user.api.get("/users/me/blocks");
@@ -87,19 +85,19 @@ it("blocks the user after a confirmation", async () => {
 });
 
 it("disables Block while offline", async () => {
-	const { actor, network } = await openInfluencerProfile();
+	const { network } = await openInfluencerProfile();
 
 	act(() => network.goOffline());
-	await actor.press(await findButton("More options"));
+	await pressButtons("More options");
 
 	expect(await findButton("Block")).toBeDisabled();
 });
 
 it("starts a report that names the user", async () => {
-	const { actor } = await openInfluencerProfile();
+	await openInfluencerProfile();
 
-	await actor.press(await findButton("More options"));
-	await actor.press(await findButton("Report an Issue"));
+	await pressButtons("More options");
+	await pressButtons("Report an Issue");
 
 	expect(await findButton("Remove Tess Adeyemi")).toBeOnTheScreen();
 	expect(screen.getByRole("radio", { name: "User" })).toBeChecked();

@@ -1,14 +1,13 @@
 import { screen } from "@testing-library/react-native";
 import { createOwner } from "~test/factories/user";
+import { findButton } from "~test/flows/controls";
 import { renderApp } from "~test/render-app";
 import { queryDatabase } from "~test/server/environment";
 
 it("opens instead of a protected screen when nobody is signed in", async () => {
 	await renderApp({ location: "/profile" });
 
-	expect(
-		await screen.findByRole("button", { name: "Sign up" }),
-	).toBeOnTheScreen();
+	expect(await findButton("Sign up")).toBeOnTheScreen();
 });
 
 it("says that the session has ended after a refused refresh", async () => {

@@ -1,15 +1,14 @@
 import { screen } from "@testing-library/react-native";
 import type { AudioFile } from "~/device/types";
-import { createAudioFile } from "./factories/file";
-import type { renderApp } from "./render-app";
+import { createAudioFile } from "../factories/file";
+import type { renderApp } from "../render-app";
+import { pressButtons } from "./controls";
 
 type App = Awaited<ReturnType<typeof renderApp>>;
 
-export async function pickAudioFile({ actor, device }: App, file: AudioFile) {
+export async function pickAudioFile({ device }: App, file: AudioFile) {
 	device.pickAudio.mockResolvedValue({ status: "picked", file });
-	await actor.press(
-		await screen.findByRole("button", { name: /(Choose|Replace) audio file/ }),
-	);
+	await pressButtons(/(Choose|Replace) audio file/);
 }
 
 /** Fills every required field of Upload New Song. */

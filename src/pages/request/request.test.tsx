@@ -3,16 +3,17 @@ import { screen } from "@testing-library/react-native";
 import { createDeal } from "~test/factories/request";
 import { passDeadline, spendBudget } from "~test/factories/request-situation";
 import { createInfluencer, createOwner } from "~test/factories/user";
-import { findButton, pressButtons, renderRequest } from "~test/flows/request";
+import { findButton, pressButtons } from "~test/flows/controls";
+import { renderRequest } from "~test/flows/request";
 import { renderApp } from "~test/render-app";
 
 describe("loading", () => {
 	it("paints from the list's row before the detail arrives", async () => {
 		const { influencer } = await createDeal({ status: "accepted" });
-		const { actor, network } = await renderApp({ user: influencer });
+		const { network } = await renderApp({ user: influencer });
 		network.hangRoute("GET /requests/:id");
 
-		await pressButtons(actor, /^Low Tide/);
+		await pressButtons(/^Low Tide/);
 
 		expect(await findButton("Submit Proof")).toBeEnabled();
 	});
@@ -20,7 +21,7 @@ describe("loading", () => {
 	it("loads on Retry after an error", async () => {
 		const { owner, request } = await createDeal();
 		let restoreRoute = () => {};
-		const { actor } = await renderApp({
+		await renderApp({
 			user: owner,
 			location: `/requests/${request.id}`,
 			beforeRender: ({ network }) => {
@@ -30,7 +31,7 @@ describe("loading", () => {
 		await screen.findByText("Couldn't load this");
 
 		restoreRoute();
-		await pressButtons(actor, "Retry");
+		await pressButtons("Retry");
 
 		expect(await findButton("Reject")).toBeVisible();
 	});
@@ -81,14 +82,14 @@ describe("as the influencer", () => {
 
 	it("shows a withdrawal in the list after going back", async () => {
 		const { influencer } = await createDeal({ status: "accepted" });
-		const { actor } = await renderApp({
+		await renderApp({
 			user: influencer,
 			location: "/requests",
 		});
 
-		await pressButtons(actor, /^Low Tide/, "Withdraw", "Withdraw request");
+		await pressButtons(/^Low Tide/, "Withdraw", "Withdraw request");
 		await screen.findByText("You withdrew");
-		await pressButtons(actor, "Back");
+		await pressButtons("Back");
 
 		expect(await findButton(/^Low Tide, \$80\.00, Withdrawn/)).toBeVisible();
 	});
@@ -109,18 +110,18 @@ describe("as the influencer", () => {
 
 	it("leads from a rejected request to a new offer", async () => {
 		const { influencer, request } = await createDeal({ status: "rejected" });
-		const { actor } = await renderRequest(influencer, request);
+		await renderRequest(influencer, request);
 
-		await pressButtons(actor, "Go to the song");
+		await pressButtons("Go to the song");
 
 		expect(await findButton("Make Offer")).toBeEnabled();
 	});
 
 	it("opens the chat with the owner", async () => {
 		const { influencer, request } = await createDeal();
-		const { actor } = await renderRequest(influencer, request);
+		await renderRequest(influencer, request);
 
-		await pressButtons(actor, "Message");
+		await pressButtons("Message");
 
 		expect(
 			await screen.findByRole("heading", { name: "Mara Voss" }),
@@ -129,9 +130,9 @@ describe("as the influencer", () => {
 
 	it("starts a report about the request", async () => {
 		const { influencer, request } = await createDeal();
-		const { actor } = await renderRequest(influencer, request);
+		await renderRequest(influencer, request);
 
-		await pressButtons(actor, "More options", "Report an Issue");
+		await pressButtons("More options", "Report an Issue");
 
 		expect(await screen.findByText("Low Tide · Mara Voss")).toBeVisible();
 	});
@@ -145,9 +146,9 @@ describe("as the owner of a late deal", () => {
 	}
 
 	it("extends the delivery date", async () => {
-		const { actor } = await renderLateDeal();
+		await renderLateDeal();
 
-		await pressButtons(actor, "Give more time", "14 days");
+		await pressButtons("Give more time", "14 days");
 
 		expect(
 			await screen.findByLabelText(/^Now\..*1[34] days left/),
@@ -155,9 +156,9 @@ describe("as the owner of a late deal", () => {
 	});
 
 	it("cancels the deal", async () => {
-		const { actor } = await renderLateDeal();
+		await renderLateDeal();
 
-		await pressButtons(actor, "Cancel deal", "Cancel the deal");
+		await pressButtons("Cancel deal", "Cancel the deal");
 
 		expect(await screen.findByText("You canceled the late deal")).toBeVisible();
 	});

@@ -1,21 +1,21 @@
 import { screen } from "@testing-library/react-native";
 import { createDeal } from "~test/factories/request";
 import { declineResubmission } from "~test/factories/request-situation";
-import { fillField, pressButtons, renderRequest } from "~test/flows/request";
+import { fillField, pressButtons } from "~test/flows/controls";
+import { renderRequest } from "~test/flows/request";
 
 async function openDisputeForm() {
 	const deal = await createDeal({ status: "declined" });
 	await declineResubmission(deal);
-	const { actor } = await renderRequest(deal.influencer, deal.request);
-	await pressButtons(actor, "Dispute the decline");
-	return actor;
+	await renderRequest(deal.influencer, deal.request);
+	await pressButtons("Dispute the decline");
 }
 
 it("hands a twice-declined request to the team", async () => {
-	const actor = await openDisputeForm();
+	await openDisputeForm();
 
-	await fillField(actor, "What happened", "The song plays in both posts.");
-	await pressButtons(actor, "Open dispute");
+	await fillField("What happened", "The song plays in both posts.");
+	await pressButtons("Open dispute");
 
 	expect(
 		await screen.findByLabelText("Now. Cuebird's team decides"),
@@ -23,10 +23,10 @@ it("hands a twice-declined request to the team", async () => {
 });
 
 it("asks for at least 20 characters", async () => {
-	const actor = await openDisputeForm();
+	await openDisputeForm();
 
-	await fillField(actor, "What happened", "Unfair");
-	await pressButtons(actor, "Open dispute");
+	await fillField("What happened", "Unfair");
+	await pressButtons("Open dispute");
 
 	expect(await screen.findByText("Use at least 20 characters.")).toBeVisible();
 });

@@ -1,7 +1,7 @@
 import { screen } from "@testing-library/react-native";
 import { createDeal } from "~test/factories/request";
 import { createInfluencer, type TestUser } from "~test/factories/user";
-import { findButton, pressButtons } from "~test/flows/request";
+import { findButton, pressButtons } from "~test/flows/controls";
 import { renderApp } from "~test/render-app";
 
 describe("with a paid, an accepted and an offered request", () => {
@@ -35,9 +35,9 @@ describe("with a paid, an accepted and an offered request", () => {
 		["Pending Requests, 2", "Pending", 2],
 		[/still to come/, "Under way", 1],
 	])("filters My Requests from %s", async (name, filter, expectedRowCount) => {
-		const { actor } = await renderApp({ user });
+		await renderApp({ user });
 
-		await pressButtons(actor, name);
+		await pressButtons(name);
 
 		expect(await screen.findByRole("radio", { name: filter })).toBeChecked();
 		expect(
@@ -46,9 +46,9 @@ describe("with a paid, an accepted and an offered request", () => {
 	});
 
 	it("opens the notifications from the bell", async () => {
-		const { actor } = await renderApp({ user });
+		await renderApp({ user });
 
-		await pressButtons(actor, /^Notifications, \d+ unread/);
+		await pressButtons(/^Notifications, \d+ unread/);
 
 		expect(
 			await screen.findByRole("heading", { name: "Notifications" }),
@@ -57,9 +57,9 @@ describe("with a paid, an accepted and an offered request", () => {
 });
 
 it("leads a newcomer to Browse Songs", async () => {
-	const { actor } = await renderApp({ user: await createInfluencer() });
+	await renderApp({ user: await createInfluencer() });
 
-	await pressButtons(actor, "Browse Songs");
+	await pressButtons("Browse Songs");
 
 	expect(
 		await screen.findByRole("heading", { name: "Browse Songs" }),

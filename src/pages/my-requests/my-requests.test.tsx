@@ -2,7 +2,7 @@ import { screen } from "@testing-library/react-native";
 import { createDeal, createOffer } from "~test/factories/request";
 import { createSong } from "~test/factories/song";
 import { createInfluencer, createOwner } from "~test/factories/user";
-import { findButton, pressButtons } from "~test/flows/request";
+import { findButton, pressButtons } from "~test/flows/controls";
 import { renderApp } from "~test/render-app";
 
 const location = "/requests";
@@ -53,7 +53,7 @@ it("clears a filter that matches nothing", async () => {
 	const { actor } = await renderApp({ user: influencer, location });
 
 	await actor.press(await screen.findByRole("radio", { name: "Paid" }));
-	await pressButtons(actor, "Show all requests");
+	await pressButtons("Show all requests");
 
 	expect(await findButton(/^Low Tide/)).toBeVisible();
 });

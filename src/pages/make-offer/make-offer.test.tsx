@@ -6,7 +6,7 @@ import {
 	createOwner,
 	type TestUser,
 } from "~test/factories/user";
-import { fillField, findButton, pressButtons } from "~test/flows/request";
+import { fillField, findButton, pressButtons } from "~test/flows/controls";
 import { renderApp } from "~test/render-app";
 
 let song: Awaited<ReturnType<typeof createSong>>;
@@ -30,32 +30,32 @@ it("shows what the owner asks for before the offer is sent", async () => {
 });
 
 it("sends a comma amount with its note, and opens the request", async () => {
-	const { actor } = await renderOfferForm();
+	await renderOfferForm();
 
-	await fillField(actor, "Asking amount", "19,99");
-	await fillField(actor, "Note (optional)", "Friday works.");
-	await pressButtons(actor, "Send offer · $19.99");
+	await fillField("Asking amount", "19,99");
+	await fillField("Note (optional)", "Friday works.");
+	await pressButtons("Send offer · $19.99");
 
 	expect(await screen.findByText("You offered $19.99")).toBeVisible();
 	expect(screen.getByText("“Friday works.”")).toBeVisible();
 });
 
 it("names the minimum for 0.99", async () => {
-	const { actor } = await renderOfferForm();
+	await renderOfferForm();
 
-	await fillField(actor, "Asking amount", "0.99");
-	await pressButtons(actor, "Send offer");
+	await fillField("Asking amount", "0.99");
+	await pressButtons("Send offer");
 
 	expect(await screen.findByText("The minimum is $1.00.")).toBeVisible();
 });
 
 it("warns above the remaining budget, and still sends", async () => {
-	const { actor } = await renderOfferForm();
+	await renderOfferForm();
 
-	await fillField(actor, "Asking amount", "100.01");
+	await fillField("Asking amount", "100.01");
 
 	expect(screen.getByText("Exceeds remaining budget")).toBeVisible();
-	await pressButtons(actor, "Send offer · $100.01");
+	await pressButtons("Send offer · $100.01");
 	expect(await screen.findByText("You offered $100.01")).toBeVisible();
 });
 
@@ -69,19 +69,19 @@ it("disables sending without an active payout account", async () => {
 it("leads to the open request instead of sending a second one", async () => {
 	const influencer = await createInfluencer();
 	await createOffer(influencer, song, { amountCents: 4200 });
-	const { actor } = await renderOfferForm(influencer);
+	await renderOfferForm(influencer);
 
-	await pressButtons(actor, /You already have a request/);
+	await pressButtons(/You already have a request/);
 
 	expect(await screen.findByText("You offered $42.00")).toBeVisible();
 });
 
 it("keeps the input when the server fails", async () => {
-	const { actor, network } = await renderOfferForm();
+	const { network } = await renderOfferForm();
 	network.failRoute("POST /requests");
 
-	await fillField(actor, "Asking amount", "80");
-	await pressButtons(actor, "Send offer · $80.00");
+	await fillField("Asking amount", "80");
+	await pressButtons("Send offer · $80.00");
 
 	expect(await screen.findByText(/Something went wrong/)).toBeVisible();
 	expect(screen.getByLabelText("Asking amount")).toHaveDisplayValue("80");

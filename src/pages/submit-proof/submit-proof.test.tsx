@@ -2,7 +2,8 @@ import { screen } from "@testing-library/react-native";
 import { setStringAsync } from "expo-clipboard";
 import { createDeal } from "~test/factories/request";
 import { spendBudget } from "~test/factories/request-situation";
-import { fillField, pressButtons, renderRequest } from "~test/flows/request";
+import { fillField, pressButtons } from "~test/flows/controls";
+import { renderRequest } from "~test/flows/request";
 
 const TIKTOK_URL = "https://www.tiktok.com/@jules/video/6101";
 const YOUTUBE_URL = "https://youtu.be/dX3kPz9q610";
@@ -25,27 +26,27 @@ describe("an accepted request", () => {
 	});
 
 	it("asks for a link when there is none", async () => {
-		const { actor } = await renderProofForm(deal);
+		await renderProofForm(deal);
 
-		await pressButtons(actor, "Send proof");
+		await pressButtons("Send proof");
 
 		expect(await screen.findByText("Add a link to your post.")).toBeVisible();
 	});
 
 	it("pastes the links of share-sheet text, one per field", async () => {
 		await setStringAsync(`Look! ${TIKTOK_URL}, and youtu.be/dX3kPz9q610.`);
-		const { actor } = await renderProofForm(deal);
+		await renderProofForm(deal);
 
-		await pressButtons(actor, "Paste");
+		await pressButtons("Paste");
 
 		await screen.findByLabelText("Link 2");
 		expect(getLinkTexts()).toEqual([TIKTOK_URL, YOUTUBE_URL]);
 	});
 
 	it("splits links that the keyboard pastes into a field", async () => {
-		const { actor } = await renderProofForm(deal);
+		await renderProofForm(deal);
 
-		await fillField(actor, "Link 1", `${TIKTOK_URL}\n${YOUTUBE_URL}`);
+		await fillField("Link 1", `${TIKTOK_URL}\n${YOUTUBE_URL}`);
 
 		expect(getLinkTexts()).toEqual([TIKTOK_URL, YOUTUBE_URL]);
 	});
@@ -53,9 +54,9 @@ describe("an accepted request", () => {
 	it("keeps five of six pasted links, and says so", async () => {
 		const urls = [1, 2, 3, 4, 5, 6].map((number) => `${TIKTOK_URL}${number}`);
 		await setStringAsync(urls.join(" "));
-		const { actor } = await renderProofForm(deal);
+		await renderProofForm(deal);
 
-		await pressButtons(actor, "Paste");
+		await pressButtons("Paste");
 
 		expect(await screen.findByText(/holds up to 5 links/)).toBeOnTheScreen();
 		expect(getLinkTexts()).toEqual(urls.slice(0, 5));
@@ -63,9 +64,9 @@ describe("an accepted request", () => {
 
 	it("says when the clipboard holds no link", async () => {
 		await setStringAsync("Hello");
-		const { actor } = await renderProofForm(deal);
+		await renderProofForm(deal);
 
-		await pressButtons(actor, "Paste");
+		await pressButtons("Paste");
 
 		expect(
 			await screen.findByText(/no link on your clipboard/),
@@ -73,10 +74,10 @@ describe("an accepted request", () => {
 	});
 
 	it("removes the chosen link", async () => {
-		const { actor } = await renderProofForm(deal);
-		await fillField(actor, "Link 1", `${TIKTOK_URL} ${YOUTUBE_URL}`);
+		await renderProofForm(deal);
+		await fillField("Link 1", `${TIKTOK_URL} ${YOUTUBE_URL}`);
 
-		await pressButtons(actor, "Remove link 1");
+		await pressButtons("Remove link 1");
 
 		expect(getLinkTexts()).toEqual([YOUTUBE_URL]);
 	});
@@ -89,12 +90,12 @@ describe("an accepted request", () => {
 	])(
 		"refuses %s under its own field, past a blank one",
 		async (url, expectedError) => {
-			const { actor } = await renderProofForm(deal);
-			await fillField(actor, "Link 1", TIKTOK_URL);
-			await pressButtons(actor, "Add link", "Add link");
+			await renderProofForm(deal);
+			await fillField("Link 1", TIKTOK_URL);
+			await pressButtons("Add link", "Add link");
 
-			await fillField(actor, "Link 3", url);
-			await pressButtons(actor, "Send proof");
+			await fillField("Link 3", url);
+			await pressButtons("Send proof");
 
 			expect(await screen.findByHintText(expectedError)).toHaveAccessibleName(
 				"Link 3",
@@ -106,10 +107,10 @@ describe("an accepted request", () => {
 it("refuses a post that was already paid on this song", async () => {
 	const paidDeal = await createDeal({ status: "paid" });
 	const deal = await createDeal({ ...paidDeal, status: "accepted" });
-	const { actor } = await renderProofForm(deal);
+	await renderProofForm(deal);
 
-	await fillField(actor, "Link 1", paidDeal.request.proofLinks[0]?.url ?? "");
-	await pressButtons(actor, "Send proof");
+	await fillField("Link 1", paidDeal.request.proofLinks[0]?.url ?? "");
+	await pressButtons("Send proof");
 
 	expect(await screen.findByText(/already paid for this post/)).toBeVisible();
 });
@@ -123,10 +124,10 @@ it("shows the reason of the decline above a resubmission", async () => {
 it("keeps a resubmission that no longer fits, and says that the owner was asked", async () => {
 	const deal = await createDeal({ status: "declined", budgetCents: 10_000 });
 	await spendBudget(deal.owner, deal.song, 9000);
-	const { actor } = await renderProofForm(deal);
+	await renderProofForm(deal);
 
-	await fillField(actor, "Link 1", TIKTOK_URL);
-	await pressButtons(actor, "Send proof");
+	await fillField("Link 1", TIKTOK_URL);
+	await pressButtons("Send proof");
 
 	expect(await screen.findByText(/We asked Mara Voss to add/)).toBeVisible();
 	expect(getLinkTexts()).toEqual([TIKTOK_URL]);

@@ -1,14 +1,15 @@
 import { screen } from "@testing-library/react-native";
 import { createDeal } from "~test/factories/request";
-import { fillField, pressButtons, renderRequest } from "~test/flows/request";
+import { fillField, pressButtons } from "~test/flows/controls";
+import { renderRequest } from "~test/flows/request";
 
 it("puts the reason on the timeline", async () => {
 	const { owner, request } = await createDeal({ status: "proof_submitted" });
-	const { actor } = await renderRequest(owner, request);
+	await renderRequest(owner, request);
 
-	await pressButtons(actor, "Decline");
-	await fillField(actor, "Reason", "The reel is muted.");
-	await pressButtons(actor, "Decline proof");
+	await pressButtons("Decline");
+	await fillField("Reason", "The reel is muted.");
+	await pressButtons("Decline proof");
 
 	expect(
 		await screen.findByLabelText(/You declined the proof.*The reel is muted/),

@@ -1,7 +1,7 @@
 import { screen } from "@testing-library/react-native";
 import { createDeal } from "~test/factories/request";
 import { createOwner, type TestUser } from "~test/factories/user";
-import { pressButtons } from "~test/flows/request";
+import { pressButtons } from "~test/flows/controls";
 import { renderApp } from "~test/render-app";
 
 const location = "/queue";
@@ -23,9 +23,9 @@ describe("with two offers, a proof and an accepted deal", () => {
 	});
 
 	it("opens from My Songs and lists what waits, by deadline", async () => {
-		const { actor } = await renderApp({ user: owner });
+		await renderApp({ user: owner });
 
-		await pressButtons(actor, /3 waiting for you/);
+		await pressButtons(/3 waiting for you/);
 
 		await screen.findByText("In review");
 		expect(await findAmounts()).toEqual(["$70.00", "$90.00", "$40.00"]);
@@ -35,7 +35,7 @@ describe("with two offers, a proof and an accepted deal", () => {
 		const { actor } = await renderApp({ user: owner, location });
 
 		await actor.press(await screen.findByRole("radio", { name: "Offers" }));
-		await pressButtons(actor, /^Sort by/);
+		await pressButtons(/^Sort by/);
 		await actor.press(screen.getByRole("radio", { name: "Lowest amount" }));
 
 		expect(await findAmounts()).toEqual(["$40.00", "$90.00"]);
@@ -44,11 +44,11 @@ describe("with two offers, a proof and an accepted deal", () => {
 
 it("drops an offer once it is answered", async () => {
 	const { owner } = await createDeal();
-	const { actor } = await renderApp({ user: owner, location });
+	await renderApp({ user: owner, location });
 
-	await pressButtons(actor, /^Jules Park/, "Reject", "Reject offer");
+	await pressButtons(/^Jules Park/, "Reject", "Reject offer");
 	await screen.findByText("You rejected the offer");
-	await pressButtons(actor, "Back");
+	await pressButtons("Back");
 
 	expect(await screen.findByText("You're all caught up")).toBeVisible();
 });
