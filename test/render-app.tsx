@@ -14,15 +14,17 @@ import { serializeSession, type TestUser } from "./factories/user";
 import { TestNetwork } from "./network";
 import { setConnected } from "./setup/expo-network";
 
+export type BeforeRender = (context: {
+	device: TestDevice;
+	network: TestNetwork;
+}) => void;
+
 type Options = {
 	/** Starts signed in as this user. */
 	user?: TestUser;
 	location?: string;
 	/** Runs before the first render, to inject a fault or prepare the device. */
-	beforeRender?: (context: {
-		device: TestDevice;
-		network: TestNetwork;
-	}) => void;
+	beforeRender?: BeforeRender;
 };
 
 const routes = getMockContext("./src/app");

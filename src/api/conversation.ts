@@ -1,5 +1,7 @@
 import { type QueryClient, queryOptions } from "@tanstack/react-query";
 import { api, type Schemas } from "./client";
+import { getMessagesQuery } from "./message";
+import type { Page, PagedData } from "./pagination";
 import { createPagedQuery, flattenPages, mapPagedItems } from "./pagination";
 
 export type Conversation = Schemas["ConversationResponse"];
@@ -47,7 +49,7 @@ export function getConversationQuery(id: string) {
 	});
 }
 
-/** Applies `update` to the conversation's cached detail and to its row in the list. */
+/** Applies `update` to the conversation's cached detail and to its row in each list, searches included. */
 export function updateCachedConversation(
 	queryClient: QueryClient,
 	id: string,
@@ -57,13 +59,30 @@ export function updateCachedConversation(
 		getConversationQuery(id).queryKey,
 		(conversation) => conversation && update(conversation),
 	);
-	queryClient.setQueryData(getConversationsQuery().queryKey, (list) =>
-		mapPagedItems(list, (conversation) =>
-			conversation.id === id ? update(conversation) : conversation,
-		),
+	queryClient.setQueriesData<PagedData<Page<Conversation>>>(
+		{ queryKey: CONVERSATION_LISTS_KEY },
+		(list) =>
+			mapPagedItems(list, (conversation) =>
+				conversation.id === id ? update(conversation) : conversation,
+			),
 	);
 }
 
-export function openConversation(participantId: string) {
-	return api.post("/conversations", { body: { participantId } });
+/** Returns the pair's one conversation, and caches what its screen needs. */
+export async function openConversation(
+	queryClient: QueryClient,
+	participantId: string,
+) {
+	const conversation = await api.post("/conversations", {
+		body: { participantId },
+	});
+	const { id, lastSequence } = conversation;
+	queryClient.setQueryData(getConversationQuery(id).queryKey, conversation);
+	if (lastSequence === 0) {
+		queryClient.setQueryData(
+			getMessagesQuery(id).queryKey,
+			(cached) => cached ?? [],
+		);
+	}
+	return conversation;
 }

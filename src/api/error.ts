@@ -67,3 +67,7 @@ export function toApiError(error: unknown): ApiError {
 		},
 	);
 }
+
+export function isNotFoundError(error: unknown): boolean {
+	return error instanceof ApiError && error.status === 404;
+}

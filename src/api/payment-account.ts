@@ -1,20 +1,17 @@
 import { type QueryClient, queryOptions } from "@tanstack/react-query";
 import { api, type Schemas } from "./client";
+import { DEAL_RESOURCES, invalidateResources } from "./invalidation";
 import { currentUserQuery } from "./user";
 
 export type PaymentAccount = Schemas["PaymentAccountResponse"];
 export type PaymentStatus = PaymentAccount["paymentStatus"];
 
-/** The status decides which actions the server allows on songs and requests. */
-const DEPENDENT_RESOURCES = ["user", "songs", "requests", "dashboard"];
-
 function applyPaymentStatus(client: QueryClient, paymentStatus: PaymentStatus) {
 	const user = client.getQueryData(currentUserQuery.queryKey);
 	if (!user || user.paymentStatus === paymentStatus) return;
 	client.setQueryData(currentUserQuery.queryKey, { ...user, paymentStatus });
-	for (const resource of DEPENDENT_RESOURCES) {
-		void client.invalidateQueries({ queryKey: [resource] });
-	}
+	// The status decides which actions the server allows on songs and requests.
+	invalidateResources(client, DEAL_RESOURCES);
 }
 
 /** Each fetch makes the server reread the account from the payment provider. */

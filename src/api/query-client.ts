@@ -16,6 +16,8 @@ declare module "@tanstack/react-query" {
 	}
 }
 
+export const STALE_TIME_MS = 15_000;
+
 const CACHE_KEY = "query-cache";
 /** Raise this when a cached response changes shape. */
 const CACHE_VERSION = 1;
@@ -38,7 +40,7 @@ export function createQueryClient() {
 	return new QueryClient({
 		defaultOptions: {
 			queries: {
-				staleTime: 15_000,
+				staleTime: STALE_TIME_MS,
 				// What a user has seen stays available offline; the saved cache is bounded by age.
 				gcTime: Number.POSITIVE_INFINITY,
 				retry: shouldRetry,
@@ -49,6 +51,15 @@ export function createQueryClient() {
 			// A write fails at once while offline: replaying it later could move money unasked.
 			mutations: { networkMode: "always", gcTime: 0 },
 		},
+	});
+}
+
+/** Refetches the mounted queries whose data is older than `STALE_TIME_MS`. */
+export function refetchStaleQueries(queryClient: QueryClient): void {
+	void queryClient.refetchQueries({
+		type: "active",
+		fetchStatus: "idle",
+		predicate: (query) => query.isStaleByTime(STALE_TIME_MS),
 	});
 }
 

@@ -2,6 +2,7 @@ import { type QueryClient, queryOptions } from "@tanstack/react-query";
 import { api, type Schemas } from "./client";
 import { dashboardQuery } from "./dashboard";
 import { ApiError } from "./error";
+import { DEAL_RESOURCES, invalidateResources } from "./invalidation";
 import {
 	createPagedQuery,
 	flattenPages,
@@ -111,9 +112,7 @@ export async function commitRequestWrite<Result extends RequestDetail>(
 	} catch (error) {
 		// After a conflict the cache is out of date, and after a timeout the write may have been applied.
 		if (!(error instanceof ApiError) || error.status !== 422) {
-			for (const resource of ["requests", "dashboard", "songs"]) {
-				void queryClient.invalidateQueries({ queryKey: [resource] });
-			}
+			invalidateResources(queryClient, DEAL_RESOURCES);
 		}
 		throw error;
 	}

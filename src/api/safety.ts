@@ -1,13 +1,10 @@
 import type { QueryClient } from "@tanstack/react-query";
 import { api, type Schemas } from "./client";
+import { invalidateResources } from "./invalidation";
 import { createPagedQuery } from "./pagination";
 import { getProfileQuery } from "./profile";
 
-export type UserSummary = Schemas["UserSummaryResponse"];
 export type ReportCategory = Schemas["ReportCategory"];
-
-/** A block hides songs and stops messages. */
-const DEPENDENT_RESOURCES = ["songs", "conversations"];
 
 export const blockedUsersQuery = createPagedQuery({
 	queryKey: ["user", "blocks"],
@@ -22,9 +19,8 @@ export async function setUserBlocked(
 ): Promise<void> {
 	if (isBlocked) await api.put("/users/{id}/block", { path: { id } });
 	else await api.delete("/users/{id}/block", { path: { id } });
-	for (const resource of DEPENDENT_RESOURCES) {
-		void queryClient.invalidateQueries({ queryKey: [resource] });
-	}
+	// A block stops messages and hides songs, to which requests link.
+	invalidateResources(queryClient, ["conversations", "songs", "requests"]);
 	await Promise.all([
 		queryClient.invalidateQueries(getProfileQuery(id)),
 		queryClient.invalidateQueries({ queryKey: blockedUsersQuery.queryKey }),

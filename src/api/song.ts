@@ -5,6 +5,7 @@ import {
 	useQueryClient,
 } from "@tanstack/react-query";
 import { api, type Schemas } from "./client";
+import { invalidateResources } from "./invalidation";
 import {
 	createPagedQuery,
 	flattenPages,
@@ -12,6 +13,7 @@ import {
 	type Page,
 	type PagedData,
 } from "./pagination";
+import type { UploadOptions } from "./typed-client";
 
 export type Song = Schemas["SongResponse"];
 export type Genre = Song["genre"];
@@ -45,10 +47,17 @@ export function getSongQuery(id: string) {
 	});
 }
 
+/** An earlier search stays in the cache with old amounts, so the newest list comes first. */
 function findListedSong(queryClient: QueryClient, id: string) {
 	return queryClient
-		.getQueriesData<SongList>({ queryKey: LISTS_KEY })
-		.flatMap(([, list]) => flattenPages(list))
+		.getQueryCache()
+		.findAll({ queryKey: LISTS_KEY })
+		.sort(
+			(first, second) => second.state.dataUpdatedAt - first.state.dataUpdatedAt,
+		)
+		.flatMap(({ queryKey }) =>
+			flattenPages(queryClient.getQueryData<SongList>(queryKey)),
+		)
 		.find((song) => song.id === id);
 }
 
@@ -79,11 +88,15 @@ function mapOwnSongPages(
 	);
 }
 
-/** Requests and the owner's queue show a song's title, cover and remaining budget. */
+/** Requests, the owner's queue and notifications show a song's title and cover too. */
 function refreshLists(queryClient: QueryClient) {
-	for (const queryKey of [LISTS_KEY, ["requests"], ["dashboard"]]) {
-		void queryClient.invalidateQueries({ queryKey });
-	}
+	void queryClient.invalidateQueries({ queryKey: LISTS_KEY });
+	invalidateResources(queryClient, ["requests", "dashboard", "notifications"]);
+}
+
+/** `form` holds the files as `audio` and `cover`. */
+export function uploadSongMedia(form: FormData, options: UploadOptions) {
+	return api.upload("/songs/media", form, options);
 }
 
 export async function createSong(queryClient: QueryClient, body: NewSong) {

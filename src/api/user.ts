@@ -1,6 +1,7 @@
 import { queryOptions } from "@tanstack/react-query";
 import { api, type Schemas } from "./client";
 
+export type UserSummary = Schemas["UserSummaryResponse"];
 export type User = Schemas["UserResponse"];
 
 export const currentUserQuery = queryOptions({

@@ -1,4 +1,3 @@
-import { openBrowserAsync } from "expo-web-browser";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
@@ -13,6 +12,7 @@ import {
 } from "~/primitives/icons";
 import { Pressable } from "~/primitives/pressable";
 import { Text } from "~/primitives/text";
+import { openLink } from "~/utils/open-link";
 
 type Props = {
 	requirements: ContentRequirements;
@@ -46,7 +46,7 @@ export function ContentRequirementsCard({ requirements, ownerName }: Props) {
 			{soundUrl && (
 				<Pressable
 					role="link"
-					onPress={() => void openBrowserAsync(soundUrl)}
+					onPress={() => void openLink(soundUrl)}
 					style={[styles.row, styles.link]}
 				>
 					<Icon source={MusicIcon} size={18} />

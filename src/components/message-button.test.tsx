@@ -4,13 +4,13 @@ import { findButton } from "~test/flows/controls";
 import { renderApp } from "~test/render-app";
 
 async function openOfferReview() {
-	const { owner, request } = await createDeal();
+	const { owner, influencer, request } = await createDeal();
 	const app = await renderApp({
 		user: owner,
 		location: `/requests/${request.id}`,
 	});
 	const button = await findButton("Message");
-	return { ...app, button };
+	return { ...app, owner, influencer, button };
 }
 
 it("starts a chat with the other party of a request", async () => {
@@ -31,4 +31,22 @@ it("says that a new chat needs a connection", async () => {
 	expect(
 		await screen.findByText(/Reconnect to start this chat/),
 	).toBeOnTheScreen();
+});
+
+it("says that the other user has blocked messages", async () => {
+	const { actor, button, owner, influencer } = await openOfferReview();
+	await influencer.api.put("/users/{id}/block", { path: { id: owner.id } });
+
+	await actor.press(button);
+
+	expect(await screen.findByText(/Messages .* are blocked/)).toBeOnTheScreen();
+});
+
+it("shows a new chat without waiting for its messages", async () => {
+	const { actor, network, button } = await openOfferReview();
+	network.hangRoute("GET /conversations/:id/messages");
+
+	await actor.press(button);
+
+	expect(await screen.findByText("Say hello")).toBeOnTheScreen();
 });

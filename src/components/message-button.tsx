@@ -1,11 +1,7 @@
 import { useMutation, useQueryClient } from "@tanstack/react-query";
 import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
-import {
-	getConversationQuery,
-	getConversationsQuery,
-	openConversation,
-} from "~/api/conversation";
+import { getConversationsQuery, openConversation } from "~/api/conversation";
 import { flattenPages } from "~/api/pagination";
 import { useIsOffline } from "~/hooks/offline";
 import { Button, type ButtonProps } from "~/primitives/button";
@@ -30,7 +26,7 @@ export function MessageButton({
 	const queryClient = useQueryClient();
 	const isOffline = useIsOffline();
 	const creation = useMutation({
-		mutationFn: openConversation,
+		mutationFn: () => openConversation(queryClient, participantId),
 		onError: (error) =>
 			showErrorToast(
 				isOffline ? t("messages.startOffline") : getErrorMessage(error),
@@ -46,14 +42,8 @@ export function MessageButton({
 			router.push(`/chat/${listed.id}`);
 			return;
 		}
-		creation.mutate(participantId, {
-			onSuccess(conversation) {
-				queryClient.setQueryData(
-					getConversationQuery(conversation.id).queryKey,
-					conversation,
-				);
-				router.push(`/chat/${conversation.id}`);
-			},
+		creation.mutate(undefined, {
+			onSuccess: ({ id }) => router.push(`/chat/${id}`),
 		});
 	}
 

@@ -6,12 +6,14 @@ import { IconButton } from "./icon-button";
 import { ClearIcon, SearchIcon } from "./icons";
 import { TextInput } from "./text-input";
 
+/** The server refuses a longer `search`. */
+const MAXIMUM_SEARCH_LENGTH = 100;
+
 type Props = {
 	/** The placeholder and the accessible name. */
 	label: string;
 	value: string;
 	onChangeText: (text: string) => void;
-	maxLength?: number;
 };
 
 export function SearchField(props: Props) {
@@ -22,6 +24,7 @@ export function SearchField(props: Props) {
 			<TextInput
 				{...props}
 				role="searchbox"
+				maxLength={MAXIMUM_SEARCH_LENGTH}
 				placeholder={props.label}
 				returnKeyType="search"
 				autoCapitalize="none"

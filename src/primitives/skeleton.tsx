@@ -1,3 +1,4 @@
+import { useTranslation } from "react-i18next";
 import { type DimensionValue, View, type ViewProps } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 import { Text, type Props as TextProps, type TextVariant } from "./text";
@@ -5,6 +6,19 @@ import { Text, type Props as TextProps, type TextVariant } from "./text";
 /** A placeholder block; `style` gives it the size of the content that it precedes. */
 export function Skeleton({ style }: Pick<ViewProps, "style">) {
 	return <View aria-hidden style={[styles.block, style]} />;
+}
+
+/** Presents the skeletons inside it to a screen reader as one loading indicator. */
+export function SkeletonGroup(props: Pick<ViewProps, "style" | "children">) {
+	const { t } = useTranslation();
+	return (
+		<View
+			accessible
+			role="progressbar"
+			aria-label={t("common.loading")}
+			{...props}
+		/>
+	);
 }
 
 type TextOrSkeletonProps = TextProps & { skeletonWidth?: DimensionValue };

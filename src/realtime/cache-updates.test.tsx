@@ -30,3 +30,19 @@ it("shows an acceptance that happened while the socket was down", async () => {
 
 	expect(await findAcceptedRow()).toBeOnTheScreen();
 });
+
+it("updates the track record on My Profile when a deal is paid", async () => {
+	const { owner, influencer, request } = await createDeal({
+		status: "proof_submitted",
+	});
+	const { network } = await renderApp({
+		user: influencer,
+		location: "/profile",
+	});
+	await screen.findByText("Jules Park");
+	await network.waitForSocket();
+
+	await owner.api.post("/requests/{id}/approve", { path: { id: request.id } });
+
+	expect(await screen.findByText("Paid deal")).toBeOnTheScreen();
+});

@@ -7,6 +7,7 @@ import {
 	updateCachedConversation,
 } from "~/api/conversation";
 import { ApiError } from "~/api/error";
+import { DEAL_RESOURCES } from "~/api/invalidation";
 import {
 	getLastContiguousSequence,
 	getMessagesQuery,
@@ -17,9 +18,6 @@ import { badgesQuery, notificationsQuery } from "~/api/notification";
 import type { ServerFrame } from "./connection";
 
 type Receipt = Schemas["ServerEvents"]["message.read"];
-
-/** The first elements of the query keys whose data a request's transition changes. */
-const REQUEST_DEPENDENT_RESOURCES = ["requests", "songs", "dashboard"];
 
 /**
  * Invalidation joins a first load in flight instead of restarting it. That load
@@ -162,7 +160,7 @@ export function applyFrame(
 			refreshKey(badgesQuery.queryKey);
 			break;
 		case "request.changed":
-			for (const resource of REQUEST_DEPENDENT_RESOURCES) {
+			for (const resource of DEAL_RESOURCES) {
 				refreshKey([resource]);
 			}
 			break;

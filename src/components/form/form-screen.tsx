@@ -1,5 +1,6 @@
 import type { Ref } from "react";
 import { useTranslation } from "react-i18next";
+import { View } from "react-native";
 import {
 	KeyboardAwareScrollView,
 	type KeyboardAwareScrollViewRef,
@@ -10,6 +11,7 @@ import { useScreenLayout } from "~/components/screen/screen-context";
 import { useContentPadding } from "~/components/screen/use-content-padding";
 import { WriteButton } from "~/components/write-button";
 import { spacing } from "~/theme/themes";
+import { IsFormLockedContext } from "./form-context";
 import type { FormSubmission } from "./use-form-submission";
 
 /** Leaves room for an error line under the focused field. */
@@ -57,15 +59,18 @@ export function FormScreen({
 	);
 	return (
 		<Screen {...screenProps} footer={footer}>
-			<FormBody scrollRef={scrollRef}>{children}</FormBody>
+			<FormBody scrollRef={scrollRef} isLocked={submission.isSubmitting}>
+				{children}
+			</FormBody>
 		</Screen>
 	);
 }
 
 function FormBody({
 	scrollRef,
+	isLocked,
 	children,
-}: Pick<Props, "scrollRef" | "children">) {
+}: Pick<Props, "scrollRef" | "children"> & { isLocked: boolean }) {
 	const { onScroll, footerHeight } = useScreenLayout();
 	const padding = useContentPadding();
 	return (
@@ -74,9 +79,13 @@ function FormBody({
 			bottomOffset={footerHeight + FOCUSED_FIELD_CLEARANCE}
 			onScroll={onScroll}
 			keyboardShouldPersistTaps="handled"
-			contentContainerStyle={{ ...padding, gap: spacing.md }}
+			contentContainerStyle={padding}
 		>
-			{children}
+			<View
+				style={{ gap: spacing.md, pointerEvents: isLocked ? "none" : "auto" }}
+			>
+				<IsFormLockedContext value={isLocked}>{children}</IsFormLockedContext>
+			</View>
 		</KeyboardAwareScrollView>
 	);
 }

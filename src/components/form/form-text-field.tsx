@@ -1,3 +1,4 @@
+import { use } from "react";
 import {
 	type Control,
 	type FieldPathByValue,
@@ -8,6 +9,7 @@ import { useTranslation } from "react-i18next";
 import { KeyboardController } from "react-native-keyboard-controller";
 import { TextField, type TextFieldProps } from "~/primitives/text-field";
 import { cleanText, countCharacters } from "~/utils/input/text";
+import { IsFormLockedContext } from "./form-context";
 
 export type FormTextFieldProps<Values extends FieldValues> = TextFieldProps & {
 	control: Control<Values>;
@@ -25,6 +27,7 @@ export function FormTextField<Values extends FieldValues>({
 }: FormTextFieldProps<Values>) {
 	const { t } = useTranslation();
 	const { field, fieldState } = useController({ control, name });
+	const isLocked = use(IsFormLockedContext);
 	const returnKeyProps: Partial<TextFieldProps> = props.onSubmitEditing
 		? { returnKeyType: "done" }
 		: {
@@ -45,6 +48,7 @@ export function FormTextField<Values extends FieldValues>({
 			{...(props.multiline ? {} : returnKeyProps)}
 			ref={field.ref}
 			value={field.value}
+			readOnly={isLocked}
 			onChangeText={field.onChange}
 			onBlur={field.onBlur}
 			errorMessage={fieldState.error?.message}

@@ -60,6 +60,18 @@ export function parseTypedAmount(text: string): ParseResult<number> {
 
 type AmountLimits = { minimum: number; maximum: number };
 
+/** Returns the cents of `text`, or undefined while it is not an amount within `limits`. */
+export function getValidCents(
+	text: string,
+	{ minimum, maximum }: AmountLimits,
+): number | undefined {
+	const result = parseTypedAmount(text);
+	if ("error" in result) return undefined;
+	return result.value >= minimum && result.value <= maximum
+		? result.value
+		: undefined;
+}
+
 export function createAmountSchema(limits: AmountLimits, currency: string) {
 	return createFieldSchema((text) => {
 		const result = parseTypedAmount(text);

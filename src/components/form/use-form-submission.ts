@@ -1,5 +1,5 @@
 import { useMutation } from "@tanstack/react-query";
-import { useRef } from "react";
+import { useEffect, useEffectEvent, useRef } from "react";
 import {
 	type FieldPath,
 	type FieldValues,
@@ -7,6 +7,7 @@ import {
 	type UseFormReturn,
 } from "react-hook-form";
 import { ApiError } from "~/api/error";
+import { useIsOffline } from "~/hooks/offline";
 import { playErrorHaptic } from "~/primitives/haptics";
 import { getErrorMessage, getFieldErrorMessage } from "~/utils/error-message";
 import { useDiscardGuard } from "./use-discard-guard";
@@ -25,6 +26,7 @@ type Options<Values extends FieldValues, Result> = {
 export type FormSubmission = {
 	submit: () => void;
 	isSubmitting: boolean;
+	isSaved: boolean;
 	hasInvalidFields: boolean;
 	/** The failure that belongs to no field. */
 	errorMessage: string | undefined;
@@ -42,6 +44,7 @@ export function useFormSubmission<Values extends FieldValues, Result>(
 ): FormSubmission {
 	const { isDirty, errors } = form.formState;
 	const liftDiscardGuard = useDiscardGuard(confirmsDiscard && isDirty);
+	const isOffline = useIsOffline();
 	// State would update too late for a second tap in the same frame.
 	const isSavingRef = useRef(false);
 
@@ -61,9 +64,8 @@ export function useFormSubmission<Values extends FieldValues, Result>(
 		mutationFn: (values: Values) => save(values),
 		onError: (error) => {
 			playErrorHaptic();
-			for (const [index, { name, code }] of getFieldErrors(error).entries()) {
-				const message = getFieldErrorMessage(code);
-				form.setError(name, { message }, { shouldFocus: index === 0 });
+			for (const { name, code } of getFieldErrors(error)) {
+				form.setError(name, { message: getFieldErrorMessage(code) });
 			}
 		},
 		onSettled: () => {
@@ -72,7 +74,8 @@ export function useFormSubmission<Values extends FieldValues, Result>(
 	});
 
 	function saveValues(values: Values) {
-		if (isSavingRef.current) return;
+		// The return key submits too, and is not disabled with the button.
+		if (isOffline || isSavingRef.current) return;
 		isSavingRef.current = true;
 		mutation.mutate(values, {
 			onSuccess: (result) => {
@@ -83,9 +86,18 @@ export function useFormSubmission<Values extends FieldValues, Result>(
 	}
 
 	const { error } = mutation;
+
+	// A locked field takes no focus, so this waits for the render that unlocks the form.
+	const focusRefusedField = useEffectEvent((saveError: Error | null) => {
+		const [firstError] = getFieldErrors(saveError);
+		if (firstError) form.setFocus(firstError.name);
+	});
+	useEffect(() => focusRefusedField(error), [error]);
+
 	return {
 		submit: () => void form.handleSubmit(saveValues, playErrorHaptic)(),
 		isSubmitting: mutation.isPending,
+		isSaved: mutation.isSuccess,
 		hasInvalidFields: Object.keys(errors).length > 0,
 		errorMessage:
 			error && getFieldErrors(error).length === 0

@@ -1,5 +1,6 @@
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
+import type { UserSummary } from "~/api/user";
 import { Text } from "~/primitives/text";
 import { generatePalette } from "~/theme/palettes";
 import { getInitials } from "~/utils/initials";
@@ -7,7 +8,7 @@ import { RemoteImage } from "./remote-image";
 
 type Props = {
 	/** Undefined renders a skeleton. */
-	user: { id: string; fullName: string; photoUrl: string | null } | undefined;
+	user: UserSummary | undefined;
 	size?: number;
 };
 

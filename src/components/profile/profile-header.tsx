@@ -1,13 +1,13 @@
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
-import type { Profile } from "~/api/profile";
+import type { UserSummary } from "~/api/user";
 import { Avatar } from "~/components/image/avatar";
 import { TextOrSkeleton } from "~/primitives/skeleton";
 import { Text } from "~/primitives/text";
 
 type Props = {
 	/** Undefined renders a skeleton. */
-	user: Pick<Profile, "id" | "fullName" | "photoUrl" | "bio"> | undefined;
+	user: (UserSummary & { bio?: string | null }) | undefined;
 	subtitle: string | undefined;
 };
 

@@ -6,7 +6,7 @@ import { Notice } from "~/components/notice";
 import { formatReviewTime } from "~/components/user-statistics";
 import { Card } from "~/primitives/card";
 import { LicenseIcon } from "~/primitives/icons";
-import { Skeleton } from "~/primitives/skeleton";
+import { Skeleton, SkeletonGroup } from "~/primitives/skeleton";
 import { Text } from "~/primitives/text";
 import { formatCount } from "~/utils/format-number";
 
@@ -56,7 +56,12 @@ type Props = {
 };
 
 export function TrackRecord({ statistics }: Props) {
-	if (!statistics) return <Skeleton style={styles.skeleton} />;
+	if (!statistics)
+		return (
+			<SkeletonGroup>
+				<Skeleton style={styles.skeleton} />
+			</SkeletonGroup>
+		);
 	if (statistics.isNew) {
 		return (
 			<Notice

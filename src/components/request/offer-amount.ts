@@ -1,9 +1,6 @@
 import { object } from "yup";
 import { limits } from "~/api/generated/limits";
-import {
-	createAmountSchema,
-	parseTypedAmount,
-} from "~/components/form/schemas";
+import { createAmountSchema, getValidCents } from "~/components/form/schemas";
 
 const amountLimits = limits.CreateRequestDto.amountCents;
 
@@ -13,10 +10,5 @@ export function createOfferAmountSchema(currency: string) {
 
 /** Returns the cents of a typed amount, or undefined while it is not a valid offer. */
 export function parseOfferAmount(text: string): number | undefined {
-	const result = parseTypedAmount(text);
-	if ("error" in result) return undefined;
-	const isInRange =
-		result.value >= amountLimits.minimum &&
-		result.value <= amountLimits.maximum;
-	return isInRange ? result.value : undefined;
+	return getValidCents(text, amountLimits);
 }

@@ -1,5 +1,5 @@
 import { useQueryClient } from "@tanstack/react-query";
-import { type ReactNode, useState } from "react";
+import type { ReactNode } from "react";
 import type { FieldPath, FieldValues, UseFormReturn } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import {
@@ -48,12 +48,11 @@ export function RequestForm<Values extends FieldValues>({
 	const { t } = useTranslation();
 	const queryClient = useQueryClient();
 	const viewer = useRole();
-	const [isSaved, setIsSaved] = useState(false);
+
 	const submission = useFormSubmission(form, {
 		fieldNames,
 		save: (values) => commitRequestWrite(queryClient, send(values)),
 		onSaved: () => {
-			setIsSaved(true);
 			showSuccessToast(successMessage);
 			goBack();
 		},
@@ -62,7 +61,7 @@ export function RequestForm<Values extends FieldValues>({
 	const isUnavailable =
 		!request.allowedActions.includes(action) &&
 		!submission.isSubmitting &&
-		!isSaved;
+		!submission.isSaved;
 	const reason =
 		request.blockedActions.find((blocked) => blocked.action === action)
 			?.reason ?? "invalid_status";
@@ -75,7 +74,7 @@ export function RequestForm<Values extends FieldValues>({
 					? { ...submission, errorMessage: t(`errors.${reason}`) }
 					: submission
 			}
-			isSubmitDisabled={isUnavailable || isSaved}
+			isSubmitDisabled={isUnavailable || submission.isSaved}
 		>
 			<SongSummary
 				song={request.song}

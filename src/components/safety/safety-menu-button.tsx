@@ -1,9 +1,9 @@
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native-unistyles";
+import type { UserSummary } from "~/api/user";
 import { useMenu } from "~/components/sheet/use-menu";
 import { IconButton } from "~/primitives/icon-button";
 import { MoreIcon } from "~/primitives/icons";
-import type { BlockTarget } from "./use-blocking";
 import {
 	type SafetyMenuOptions,
 	useSafetyMenuItems,
@@ -11,7 +11,7 @@ import {
 
 /** The header's menu on a screen about another user. */
 export function SafetyMenuButton(
-	props: SafetyMenuOptions & { user: BlockTarget },
+	props: SafetyMenuOptions & { user: UserSummary },
 ) {
 	const { t } = useTranslation();
 	const openMenu = useMenu();

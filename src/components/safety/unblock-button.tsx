@@ -1,8 +1,9 @@
 import { useTranslation } from "react-i18next";
+import type { UserSummary } from "~/api/user";
 import { WriteButton } from "~/components/write-button";
-import { type BlockTarget, useBlocking } from "./use-blocking";
+import { useBlocking } from "./use-blocking";
 
-export function UnblockButton({ user }: { user: BlockTarget }) {
+export function UnblockButton({ user }: { user: UserSummary }) {
 	const { t } = useTranslation();
 	const { unblockUser, pendingUserId } = useBlocking();
 	return (

@@ -1,14 +1,13 @@
 import { useMutation, useQueryClient } from "@tanstack/react-query";
 import { useTranslation } from "react-i18next";
-import { setUserBlocked, type UserSummary } from "~/api/safety";
+import { setUserBlocked } from "~/api/safety";
+import type { UserSummary } from "~/api/user";
 import { useConfirmation } from "~/components/sheet/use-confirmation";
 import { useRole } from "~/hooks/role";
 import { showErrorToast, showSuccessToast } from "~/primitives/toast";
 import { getErrorMessage } from "~/utils/error-message";
 
-export type BlockTarget = Pick<UserSummary, "id" | "fullName">;
-
-type BlockChange = { user: BlockTarget; isBlocked: boolean };
+type BlockChange = { user: UserSummary; isBlocked: boolean };
 
 export function useBlocking() {
 	const { t } = useTranslation();
@@ -25,7 +24,7 @@ export function useBlocking() {
 		onError: (error) => showErrorToast(getErrorMessage(error)),
 	});
 
-	async function blockUser(user: BlockTarget) {
+	async function blockUser(user: UserSummary) {
 		const isConfirmed = await requestConfirmation({
 			title: t("safety.block.title", { name: user.fullName }),
 			message: t(`safety.block.message.${role}`),
@@ -37,7 +36,7 @@ export function useBlocking() {
 
 	return {
 		blockUser,
-		unblockUser: (user: BlockTarget) => mutate({ user, isBlocked: false }),
+		unblockUser: (user: UserSummary) => mutate({ user, isBlocked: false }),
 		pendingUserId: isPending ? variables.user.id : undefined,
 	};
 }

@@ -1,17 +1,18 @@
 import { useQuery } from "@tanstack/react-query";
-import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
-import { toApiError } from "~/api/error";
+import { isNotFoundError } from "~/api/error";
 import { getProfileQuery } from "~/api/profile";
+import type { UserSummary } from "~/api/user";
 import type { MenuRowProps } from "~/components/item/menu-row";
+import { useOpenProfile } from "~/components/profile/use-open-profile";
 import { useIsOffline } from "~/hooks/offline";
 import { BlockIcon, ProfileIcon, ReportIcon } from "~/primitives/icons";
 import { openReport, type ReportSubject } from "./open-report";
-import { type BlockTarget, useBlocking } from "./use-blocking";
+import { useBlocking } from "./use-blocking";
 
 export type SafetyMenuOptions = ReportSubject & {
 	/** The other party, if there is one. */
-	user?: BlockTarget;
+	user?: UserSummary;
 	/** False on the profile itself. */
 	hasProfileLink?: boolean;
 };
@@ -26,6 +27,7 @@ export function useSafetyMenuItems({
 }: SafetyMenuOptions): MenuRowProps[] {
 	const { t } = useTranslation();
 	const isOffline = useIsOffline();
+	const openProfile = useOpenProfile();
 	const { blockUser, unblockUser } = useBlocking();
 	const { data: profile, error } = useQuery({
 		...getProfileQuery(user?.id ?? ""),
@@ -37,19 +39,19 @@ export function useSafetyMenuItems({
 		label: t("safety.report.title"),
 		onPress: () => openReport({ relatedId, label, category }),
 	};
-	const isUserDeleted = error !== null && toApiError(error).status === 404;
-	if (!user || isUserDeleted) return [reportItem];
+
+	if (!user || isNotFoundError(error)) return [reportItem];
 
 	const profileItem: MenuRowProps = {
 		icon: ProfileIcon,
 		label: t("safety.viewProfile"),
-		onPress: () => router.push(`/users/${user.id}`),
+		onPress: () => openProfile(user),
 	};
 	const isBlocked = profile?.isBlocked ?? false;
 	const blockItem: MenuRowProps = {
 		icon: BlockIcon,
 		label: t(isBlocked ? "safety.unblock.action" : "safety.block.action"),
-		description: isOffline ? t("safety.needsConnection") : undefined,
+		description: isOffline ? t("common.offline.unavailable") : undefined,
 		isDestructive: !isBlocked,
 		isDisabled: isOffline,
 		onPress: () => (isBlocked ? unblockUser(user) : void blockUser(user)),

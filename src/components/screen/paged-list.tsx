@@ -10,6 +10,7 @@ import {
 } from "~/components/states/query-state";
 import { Button } from "~/primitives/button";
 import { Divider } from "~/primitives/divider";
+import { SkeletonGroup } from "~/primitives/skeleton";
 import { Spinner } from "~/primitives/spinner";
 import { useScreenLayout } from "./screen-context";
 import { useContentPadding } from "./use-content-padding";
@@ -97,20 +98,14 @@ type SkeletonsProps = {
 };
 
 function Skeletons({ columnCount, renderItem }: SkeletonsProps) {
-	const { t } = useTranslation();
 	return (
-		<View
-			accessible
-			role="progressbar"
-			aria-label={t("common.loading")}
-			style={styles.skeletons}
-		>
+		<SkeletonGroup style={styles.skeletons}>
 			{SKELETON_KEYS.map((key, index) => (
 				<View key={key} style={styles.skeleton(columnCount)}>
 					{renderItem(undefined, index)}
 				</View>
 			))}
-		</View>
+		</SkeletonGroup>
 	);
 }
 

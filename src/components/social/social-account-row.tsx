@@ -1,4 +1,3 @@
-import { openBrowserAsync } from "expo-web-browser";
 import { useTranslation } from "react-i18next";
 import { useWindowDimensions } from "react-native";
 import type { Schemas } from "~/api/client";
@@ -6,6 +5,7 @@ import { IconTile } from "~/components/item/icon-tile";
 import { ListRow } from "~/components/item/list-row";
 import { Text } from "~/primitives/text";
 import { formatCompactCount } from "~/utils/format-number";
+import { openLink } from "~/utils/open-link";
 import { platformIcons } from "./platforms";
 
 /** Below this width, in points at normal text size, the count would crowd out the handle. */
@@ -39,7 +39,7 @@ export function SocialAccountRow({ account }: Props) {
 					</>
 				)
 			}
-			onPress={() => void openBrowserAsync(account.profileUrl)}
+			onPress={() => void openLink(account.profileUrl)}
 		/>
 	);
 }

@@ -2,12 +2,12 @@ import { useController, useFormContext } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
+import { useFilePicker } from "~/components/form/use-file-picker";
 import { playErrorHaptic } from "~/primitives/haptics";
 import { MusicIcon, UploadIcon } from "~/primitives/icons";
 import { formatFileSize, MAXIMUM_AUDIO_BYTES } from "./audio-file";
 import { FilePickerRow } from "./file-picker-row";
 import type { SongValues } from "./schema";
-import { useAudioPicker } from "./use-audio-picker";
 
 type Props = {
 	/** The song already has audio, which a picked file replaces. */
@@ -27,7 +27,7 @@ export function AudioField({
 	const { field, fieldState } = useController<SongValues, "audio">({
 		name: "audio",
 	});
-	const pickAudio = useAudioPicker();
+	const { pickAudio } = useFilePicker();
 	const file = field.value;
 	const label = t(
 		file || isReplacement ? "songs.audio.replace" : "songs.audio.choose",

@@ -17,7 +17,7 @@ export function formatFileSize(sizeBytes: number): string {
 /** Returns why `file` cannot be uploaded, or undefined. */
 export function getAudioFileError(file: AudioFile): string | undefined {
 	if (!AUDIO_EXTENSION.test(file.name)) return t("songs.audio.wrongType");
-	if (file.sizeBytes === 0) return t("songs.audio.unreadable");
+	if (file.sizeBytes === 0) return t("common.picker.audio.unreadable");
 	if (file.sizeBytes > MAXIMUM_AUDIO_BYTES) {
 		return t("songs.audio.tooLarge", {
 			limit: formatFileSize(MAXIMUM_AUDIO_BYTES),

@@ -5,7 +5,7 @@ import { limits } from "~/api/generated/limits";
 import { getFeesQuery } from "~/api/request";
 import { settingsQuery } from "~/api/settings";
 import { FormAmountField } from "~/components/form/form-amount-field";
-import { parseTypedAmount } from "~/components/form/schemas";
+import { getValidCents } from "~/components/form/schemas";
 import { FeeBreakdown } from "~/components/request/fee-breakdown";
 import { useDebouncedValue } from "~/hooks/debounced-value";
 import { Card } from "~/primitives/card";
@@ -50,20 +50,12 @@ export function BudgetFields({ currency, usedCents }: Props) {
 	);
 }
 
-/** Returns undefined unless `text` is a budget that the server accepts. */
-function getBudgetCents(text: string): number | undefined {
-	const { minimum, maximum } = limits.CreateSongDto.budgetCents;
-	const result = parseTypedAmount(text);
-	if ("error" in result) return undefined;
-	return result.value >= minimum && result.value <= maximum
-		? result.value
-		: undefined;
-}
-
 function FeeCard({ currency }: { currency: string }) {
 	const { t } = useTranslation();
 	const budgetText = useWatch<BudgetValues, "budget">({ name: "budget" });
-	const budgetCents = useDebouncedValue(getBudgetCents(budgetText));
+	const budgetCents = useDebouncedValue(
+		getValidCents(budgetText, limits.CreateSongDto.budgetCents),
+	);
 	const settings = useQuery(settingsQuery).data;
 	const feesQuery = useQuery({
 		...getFeesQuery(budgetCents ?? 0),

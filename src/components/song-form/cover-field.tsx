@@ -1,6 +1,6 @@
 import { useController } from "react-hook-form";
 import { useTranslation } from "react-i18next";
-import { useImagePicker } from "~/components/form/use-image-picker";
+import { useFilePicker } from "~/components/form/use-file-picker";
 import { Cover } from "~/components/image/cover";
 import { ImageIcon } from "~/primitives/icons";
 import { FilePickerRow } from "./file-picker-row";
@@ -14,7 +14,7 @@ export function CoverField({ isDisabled }: { isDisabled: boolean }) {
 	const savedCover = useController<SongValues, "savedCoverUrl">({
 		name: "savedCoverUrl",
 	}).field;
-	const pickImage = useImagePicker();
+	const { pickImage } = useFilePicker();
 	const coverUrl = field.value?.uri ?? savedCover.value;
 
 	async function chooseCover() {

@@ -15,6 +15,7 @@ import { brandPalette, getSongPalette } from "~/theme/palettes";
 import { AudioField } from "./audio-field";
 import { BudgetFields } from "./budget-fields";
 import { CoverField } from "./cover-field";
+import { OpenDealsNotice } from "./open-deals-notice";
 import { RequirementFields } from "./requirement-fields";
 import {
 	createSongSchema,
@@ -91,6 +92,7 @@ export function SongForm({ song, currency, save, onSaved, ...texts }: Props) {
 				footerNote={hasNewAudio ? t("songs.upload.rights") : undefined}
 				scrollRef={scrollRef}
 			>
+				{song?.hasOpenDeals && <OpenDealsNotice />}
 				<AudioField
 					isReplacement={song !== undefined}
 					isDisabled={submission.isSubmitting}

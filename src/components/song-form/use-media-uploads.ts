@@ -1,6 +1,6 @@
 import { useEffect, useRef, useState } from "react";
-import { api } from "~/api/client";
 import { ApiError } from "~/api/error";
+import { uploadSongMedia } from "~/api/song";
 import { useDevice } from "~/device/context";
 import type { LocalFile } from "~/device/types";
 
@@ -32,7 +32,7 @@ export function useMediaUploads() {
 		try {
 			const form = new FormData();
 			await device.appendFile(form, part, file);
-			const media = await api.upload("/songs/media", form, {
+			const media = await uploadSongMedia(form, {
 				signal: abortControllerRef.current?.signal,
 				onProgress: (fraction) => setPercent?.(Math.floor(fraction * 100)),
 			});

@@ -1,6 +1,6 @@
 import { t } from "i18next";
 import type { ReactElement } from "react";
-import { ApiError } from "~/api/error";
+import { isNotFoundError } from "~/api/error";
 import { Notice } from "~/components/notice";
 import { Button } from "~/primitives/button";
 import { OfflineIcon, RetryIcon, WarningIcon } from "~/primitives/icons";
@@ -21,7 +21,7 @@ export type QueryState = {
  * nothing cached. Returns null while there is data or a skeleton to show.
  */
 export function getQueryFallback(query: QueryState): ReactElement | null {
-	if (query.error instanceof ApiError && query.error.status === 404) {
+	if (isNotFoundError(query.error)) {
 		return <NotFoundState />;
 	}
 	if (query.data !== undefined) return null;

@@ -1,7 +1,8 @@
 import { useInfiniteQuery } from "@tanstack/react-query";
 import { useTranslation } from "react-i18next";
 import { flattenPages } from "~/api/pagination";
-import { blockedUsersQuery, type UserSummary } from "~/api/safety";
+import { blockedUsersQuery } from "~/api/safety";
+import type { UserSummary } from "~/api/user";
 import { Avatar } from "~/components/image/avatar";
 import { ListRow } from "~/components/item/list-row";
 import { UnblockButton } from "~/components/safety/unblock-button";

@@ -15,8 +15,6 @@ import { cleanText } from "~/utils/input/text";
 import { BrowseEmptyState } from "./browse-empty-state";
 import { COLUMN_COUNT, SongTile } from "./song-tile";
 
-const MAXIMUM_SEARCH_LENGTH = 100;
-
 export function BrowsePage() {
 	const { t } = useTranslation();
 	const isOffline = useIsOffline();
@@ -45,7 +43,6 @@ export function BrowsePage() {
 							label={t("songs.browse.search")}
 							value={searchText}
 							onChangeText={setSearchText}
-							maxLength={MAXIMUM_SEARCH_LENGTH}
 						/>
 						<ChipGroup
 							label={t("songs.form.genre")}

@@ -1,7 +1,5 @@
-import { useTranslation } from "react-i18next";
-import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
-import { Skeleton } from "~/primitives/skeleton";
+import { Skeleton, SkeletonGroup } from "~/primitives/skeleton";
 
 const BUBBLES = [
 	{ widthPercent: 58, isOwn: false },
@@ -12,21 +10,15 @@ const BUBBLES = [
 ];
 
 export function ChatSkeleton() {
-	const { t } = useTranslation();
 	return (
-		<View
-			accessible
-			role="progressbar"
-			aria-label={t("common.loading")}
-			style={styles.list}
-		>
+		<SkeletonGroup style={styles.list}>
 			{BUBBLES.map(({ widthPercent, isOwn }) => (
 				<Skeleton
 					key={widthPercent}
 					style={styles.bubble(widthPercent, isOwn)}
 				/>
 			))}
-		</View>
+		</SkeletonGroup>
 	);
 }
 

@@ -7,7 +7,7 @@ import {
 	findListedConversation,
 	getConversationQuery,
 } from "~/api/conversation";
-import { ApiError } from "~/api/error";
+import { isNotFoundError } from "~/api/error";
 import { Avatar } from "~/components/image/avatar";
 import { SafetyMenuButton } from "~/components/safety/safety-menu-button";
 import { Screen } from "~/components/screen/screen";
@@ -42,7 +42,7 @@ export function ChatPage() {
 		...getConversationQuery(id),
 		initialData: () => findListedConversation(queryClient, id),
 	});
-	const isGone = query.error instanceof ApiError && query.error.status === 404;
+	const isGone = isNotFoundError(query.error);
 	const conversation = isGone ? undefined : query.data;
 
 	return (

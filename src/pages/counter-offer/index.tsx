@@ -8,13 +8,13 @@ import { FormAmountField } from "~/components/form/form-amount-field";
 import { getParsedValue, parseTypedAmount } from "~/components/form/schemas";
 import { AcceptanceTerms } from "~/components/request/acceptance-terms";
 import { FeeBreakdown } from "~/components/request/fee-breakdown";
-import { FormPlaceholder } from "~/components/request/form-placeholder";
 import {
 	createOfferAmountSchema,
 	parseOfferAmount,
 } from "~/components/request/offer-amount";
 import { OverBudgetWarning } from "~/components/request/over-budget-warning";
 import { RequestForm } from "~/components/request/request-form";
+import { RequestFormPlaceholder } from "~/components/request/request-form-placeholder";
 import { useRouteRequest } from "~/components/request/use-route-request";
 import { useDebouncedValue } from "~/hooks/debounced-value";
 import { Card } from "~/primitives/card";
@@ -28,7 +28,10 @@ export function CounterOfferPage() {
 	const { query, request } = useRouteRequest();
 	if (!request) {
 		return (
-			<FormPlaceholder title={t("requests.counter.title")} query={query} />
+			<RequestFormPlaceholder
+				title={t("requests.counter.title")}
+				query={query}
+			/>
 		);
 	}
 	return <CounterForm request={request} />;

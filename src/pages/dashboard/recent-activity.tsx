@@ -2,12 +2,13 @@ import { Fragment } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import type { PromotionRequest } from "~/api/request";
-import { BrowseSongsButton } from "~/components/request/browse-songs-button";
+import { FirstStepButton } from "~/components/first-step-button";
 import { RequestRow } from "~/components/request/request-row";
 import { SectionTitle } from "~/components/section-title";
 import { EmptyState } from "~/components/states/empty-state";
 import { Divider } from "~/primitives/divider";
 import { MusicIcon } from "~/primitives/icons";
+import { SkeletonGroup } from "~/primitives/skeleton";
 
 type Props = {
 	/** Undefined renders skeletons. */
@@ -20,11 +21,11 @@ export function RecentActivity({ requests }: Props) {
 		<View>
 			<SectionTitle title={t("dashboard.recentActivity")} />
 			{!requests && (
-				<View accessible role="progressbar" aria-label={t("common.loading")}>
+				<SkeletonGroup>
 					<RequestRow subject="song" request={undefined} />
 					<RequestRow subject="song" request={undefined} />
 					<RequestRow subject="song" request={undefined} />
-				</View>
+				</SkeletonGroup>
 			)}
 			{requests?.length === 0 && (
 				<EmptyState
@@ -32,7 +33,7 @@ export function RecentActivity({ requests }: Props) {
 					icon={MusicIcon}
 					title={t("dashboard.empty.title")}
 					message={t("dashboard.empty.message")}
-					action={<BrowseSongsButton />}
+					action={<FirstStepButton />}
 				/>
 			)}
 			{requests?.map((request, index) => (

@@ -7,8 +7,8 @@ import type { PromotionRequest } from "~/api/request";
 import { declineProof } from "~/api/request-actions";
 import { FormTextField } from "~/components/form/form-text-field";
 import { createTextSchema } from "~/components/form/schemas";
-import { FormPlaceholder } from "~/components/request/form-placeholder";
 import { RequestForm } from "~/components/request/request-form";
+import { RequestFormPlaceholder } from "~/components/request/request-form-placeholder";
 import { useDeadlines } from "~/components/request/use-deadlines";
 import { useRouteRequest } from "~/components/request/use-route-request";
 import { Text } from "~/primitives/text";
@@ -24,7 +24,10 @@ export function DeclineProofPage() {
 	const { query, request } = useRouteRequest();
 	if (!request) {
 		return (
-			<FormPlaceholder title={t("requests.decline.title")} query={query} />
+			<RequestFormPlaceholder
+				title={t("requests.decline.title")}
+				query={query}
+			/>
 		);
 	}
 	return <DeclineForm request={request} />;

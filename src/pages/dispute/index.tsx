@@ -8,8 +8,8 @@ import { disputeDecline } from "~/api/request-actions";
 import { FormTextField } from "~/components/form/form-text-field";
 import { createTextSchema } from "~/components/form/schemas";
 import { DeclineReason } from "~/components/request/decline-reason";
-import { FormPlaceholder } from "~/components/request/form-placeholder";
 import { RequestForm } from "~/components/request/request-form";
+import { RequestFormPlaceholder } from "~/components/request/request-form-placeholder";
 import { useRouteRequest } from "~/components/request/use-route-request";
 import { Text } from "~/primitives/text";
 import { cleanText } from "~/utils/input/text";
@@ -22,7 +22,10 @@ export function DisputePage() {
 	const { query, request } = useRouteRequest();
 	if (!request) {
 		return (
-			<FormPlaceholder title={t("requests.dispute.title")} query={query} />
+			<RequestFormPlaceholder
+				title={t("requests.dispute.title")}
+				query={query}
+			/>
 		);
 	}
 	return <DisputeForm request={request} />;

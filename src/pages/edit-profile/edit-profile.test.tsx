@@ -207,3 +207,26 @@ it("asks before discarding changes", async () => {
 		await screen.findByRole("heading", { name: "Discard your changes?" }),
 	).toBeOnTheScreen();
 });
+
+it("flags an invalid handle, and not the link that would follow from it", async () => {
+	await openEditProfile(await createInfluencer());
+
+	await pressButtons("Add social account");
+	fillLastField("Handle", "two words");
+	fillLastField("Followers", "10");
+	await pressButtons("Save");
+
+	expect(await screen.findByRole("alert")).toHaveTextContent(/Enter a handle/);
+});
+
+it("clears the handle's error when a valid one fills in the link", async () => {
+	await openEditProfile(await createInfluencer());
+	await pressButtons("Add social account");
+	fillLastField("Followers", "10");
+	await pressButtons("Save");
+	await screen.findAllByRole("alert");
+
+	fillLastField("Handle", "tess");
+
+	await waitFor(() => expect(screen.queryByRole("alert")).toBeNull());
+});

@@ -2,8 +2,7 @@ import { useQuery } from "@tanstack/react-query";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native-unistyles";
 import { currentUserQuery } from "~/api/user";
-import { QueryScrollView } from "~/components/screen/query-scroll-view";
-import { Screen } from "~/components/screen/screen";
+import { FormPlaceholder } from "~/components/form/form-placeholder";
 import { Skeleton } from "~/primitives/skeleton";
 import { PHOTO_SIZE } from "./photo-field";
 import { ProfileForm } from "./profile-form";
@@ -13,13 +12,11 @@ export function EditProfilePage() {
 	const userQuery = useQuery(currentUserQuery);
 	if (userQuery.data) return <ProfileForm user={userQuery.data} />;
 	return (
-		<Screen title={t("profile.edit.title")}>
-			<QueryScrollView query={userQuery}>
-				<Skeleton style={styles.photo} />
-				<Skeleton style={styles.name} />
-				<Skeleton style={styles.bio} />
-			</QueryScrollView>
-		</Screen>
+		<FormPlaceholder title={t("profile.edit.title")} query={userQuery}>
+			<Skeleton style={styles.photo} />
+			<Skeleton style={styles.name} />
+			<Skeleton style={styles.bio} />
+		</FormPlaceholder>
 	);
 }
 

@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 import type { Schemas } from "~/api/client";
-import { useImagePicker } from "~/components/form/use-image-picker";
+import { useFilePicker } from "~/components/form/use-file-picker";
 import { Avatar } from "~/components/image/avatar";
 import { Button } from "~/primitives/button";
 import { ErrorText } from "~/primitives/error-text";
@@ -19,7 +19,7 @@ type Props = {
 
 export function PhotoField({ control, user }: Props) {
 	const { t } = useTranslation();
-	const pickImage = useImagePicker();
+	const { pickImage } = useFilePicker();
 	const { field, fieldState } = useController({ control, name: "photo" });
 	const photoUrl =
 		field.value === "unchanged" ? user.photoUrl : (field.value?.uri ?? null);

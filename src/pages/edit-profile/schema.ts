@@ -36,7 +36,16 @@ const socialAccountSchema = object({
 			createParsedSchema((text) => parseHandle(text, platform)),
 		),
 	followers: followersSchema,
-	profileUrl: createParsedSchema(parseLink),
+	profileUrl: string()
+		.defined()
+		.when(["handle", "platform"], ([handle, platform], schema, { value }) => {
+			// The link is filled in from the handle, whose own error says what to fix.
+			const awaitsHandle =
+				value === "" &&
+				platform !== "other" &&
+				"error" in parseHandle(handle, platform);
+			return awaitsHandle ? schema : createParsedSchema(parseLink);
+		}),
 });
 
 export const profileSchema = object({

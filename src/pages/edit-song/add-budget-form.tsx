@@ -6,13 +6,12 @@ import { FormScreen } from "~/components/form/form-screen";
 import { useFormSubmission } from "~/components/form/use-form-submission";
 import { Cover } from "~/components/image/cover";
 import { ListRow } from "~/components/item/list-row";
-import { Notice } from "~/components/notice";
 import { BudgetFields } from "~/components/song-form/budget-fields";
+import { OpenDealsNotice } from "~/components/song-form/open-deals-notice";
 import {
 	createBudgetSchema,
 	toBudgetBody,
 } from "~/components/song-form/schema";
-import { LockIcon } from "~/primitives/icons";
 import { getSongPalette } from "~/theme/palettes";
 import { formatAmountInput } from "~/utils/format-number";
 
@@ -55,11 +54,7 @@ export function AddBudgetForm({ song, save, onSaved }: Props) {
 					currency={song.currency}
 					usedCents={song.paidCents + song.committedCents}
 				/>
-				<Notice
-					icon={LockIcon}
-					title={t("songs.edit.openDealsTitle")}
-					message={t("songs.edit.openDealsMessage")}
-				/>
+				{song.hasOpenDeals && <OpenDealsNotice />}
 			</FormScreen>
 		</FormProvider>
 	);

@@ -1,9 +1,9 @@
 import { screen } from "@testing-library/react-native";
 import { createAudioFile } from "~test/factories/file";
-import { createDeal } from "~test/factories/request";
+import { acceptOffer, createDeal } from "~test/factories/request";
 import { createSong } from "~test/factories/song";
 import { createOwner, type TestUser } from "~test/factories/user";
-import { findButton } from "~test/flows/controls";
+import { fillField, findButton } from "~test/flows/controls";
 import { pickAudioFile } from "~test/flows/song-form";
 import { renderApp } from "~test/render-app";
 
@@ -134,4 +134,16 @@ describe("with an open deal", () => {
 			await screen.findByRole("alert", { name: "The minimum is $500.00." }),
 		).toBeOnTheScreen();
 	});
+});
+
+it("keeps the input when a deal begins during the edit", async () => {
+	const { owner, song, request } = await createDeal();
+	const { network } = await renderEditor(owner, song);
+	await network.waitForSocket();
+	await fillField("Title", "High Tide");
+
+	await acceptOffer(owner, request);
+
+	await screen.findByText("Deals are under way");
+	expect(screen.getByLabelText("Title")).toHaveDisplayValue("High Tide");
 });

@@ -1,7 +1,9 @@
 import { useQueryClient } from "@tanstack/react-query";
 import { useLocalSearchParams } from "expo-router";
 import { useSetAtom } from "jotai";
+import { useState } from "react";
 import { useTranslation } from "react-i18next";
+import type { Song } from "~/api/song";
 import { type SongChanges, updateSong, useSongQuery } from "~/api/song";
 import { SongForm } from "~/components/song-form/song-form";
 import { SongFormPlaceholder } from "~/components/song-form/song-form-placeholder";
@@ -14,17 +16,22 @@ import { AddBudgetForm } from "./add-budget-form";
 export function EditSongPage() {
 	const { t } = useTranslation();
 	const { id } = useLocalSearchParams<{ id: string }>();
+	const query = useSongQuery(id);
+	if (!query.data || getQueryFallback(query)) {
+		return <SongFormPlaceholder title={t("songs.edit.title")} query={query} />;
+	}
+	return <SongEditor song={query.data} />;
+}
+
+function SongEditor({ song }: { song: Song }) {
+	const { t } = useTranslation();
 	const queryClient = useQueryClient();
 	const replacePlayerSong = useSetAtom(replaceSongAtom);
-	const query = useSongQuery(id);
-	const song = query.data;
-	const title = t("songs.edit.title");
-	if (!song || getQueryFallback(query)) {
-		return <SongFormPlaceholder title={title} query={query} />;
-	}
+	// Switching forms when a deal begins or ends would discard the input.
+	const [isBudgetOnly] = useState(song.hasOpenDeals);
 
 	async function saveSong(changes: SongChanges) {
-		const savedSong = await updateSong(queryClient, id, changes);
+		const savedSong = await updateSong(queryClient, song.id, changes);
 		replacePlayerSong(savedSong, changes.audioId !== undefined);
 		return savedSong;
 	}
@@ -34,12 +41,12 @@ export function EditSongPage() {
 		goBack();
 	}
 
-	if (song.hasOpenDeals) {
+	if (isBudgetOnly) {
 		return <AddBudgetForm song={song} save={saveSong} onSaved={closeEditor} />;
 	}
 	return (
 		<SongForm
-			title={title}
+			title={t("songs.edit.title")}
 			submitLabel={t("songs.edit.submit")}
 			currency={song.currency}
 			song={song}

@@ -7,7 +7,7 @@ import type { Schemas } from "~/api/client";
 import { getLegalDocumentQuery } from "~/api/legal";
 import { QueryScrollView } from "~/components/screen/query-scroll-view";
 import { Screen } from "~/components/screen/screen";
-import { Skeleton, TextOrSkeleton } from "~/primitives/skeleton";
+import { Skeleton, SkeletonGroup, TextOrSkeleton } from "~/primitives/skeleton";
 import { Text } from "~/primitives/text";
 import { formatDate } from "~/utils/format-time";
 
@@ -34,7 +34,11 @@ export function LegalPage() {
 							})}
 					</TextOrSkeleton>
 				</View>
-				{!document && <Skeleton style={styles.skeleton} />}
+				{!document && (
+					<SkeletonGroup>
+						<Skeleton style={styles.skeleton} />
+					</SkeletonGroup>
+				)}
 				{document?.sections.map(({ heading, paragraphs }) => (
 					<View key={heading} style={styles.section}>
 						<Text role="heading" variant="section" weight="medium">

@@ -1,7 +1,7 @@
 import { useLocalSearchParams } from "expo-router";
 import { useTranslation } from "react-i18next";
 import { useSongQuery } from "~/api/song";
-import { FormPlaceholder } from "~/components/request/form-placeholder";
+import { RequestFormPlaceholder } from "~/components/request/request-form-placeholder";
 import { OfferForm } from "./offer-form";
 
 export function MakeOfferPage() {
@@ -9,7 +9,9 @@ export function MakeOfferPage() {
 	const { id } = useLocalSearchParams<{ id: string }>();
 	const query = useSongQuery(id);
 	if (!query.data) {
-		return <FormPlaceholder title={t("requests.offer.title")} query={query} />;
+		return (
+			<RequestFormPlaceholder title={t("requests.offer.title")} query={query} />
+		);
 	}
 	return <OfferForm song={query.data} />;
 }

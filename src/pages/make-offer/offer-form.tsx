@@ -1,7 +1,6 @@
 import { yupResolver } from "@hookform/resolvers/yup";
 import { useQuery, useQueryClient } from "@tanstack/react-query";
 import { router } from "expo-router";
-import { useState } from "react";
 import { useForm, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { commitRequestWrite } from "~/api/request";
@@ -34,7 +33,7 @@ export function OfferForm({ song }: { song: Song }) {
 	const queryClient = useQueryClient();
 	const deadlines = useDeadlines();
 	const { data: user } = useQuery(currentUserQuery);
-	const [isSent, setIsSent] = useState(false);
+
 	const form = useForm({
 		resolver: yupResolver(createOfferSchema(song.currency)),
 		defaultValues: { amount: "", note: "" },
@@ -54,14 +53,13 @@ export function OfferForm({ song }: { song: Song }) {
 				}),
 			),
 		onSaved: (request) => {
-			setIsSent(true);
 			showSuccessToast(t("requests.offer.sent"));
 			router.replace(`/requests/${request.id}`);
 		},
 	});
 
 	const needsPayout = user !== undefined && user.paymentStatus !== "active";
-	const openRequestId = isSent ? null : song.openRequestId;
+	const openRequestId = submission.isSaved ? null : song.openRequestId;
 	return (
 		<FormScreen
 			title={t("requests.offer.title")}
@@ -74,7 +72,9 @@ export function OfferForm({ song }: { song: Song }) {
 							amount: formatMoney(amountCents, song.currency),
 						})
 			}
-			isSubmitDisabled={needsPayout || openRequestId !== null || isSent}
+			isSubmitDisabled={
+				needsPayout || openRequestId !== null || submission.isSaved
+			}
 			footerNote={needsPayout ? t("requests.offer.payoutNeeded") : undefined}
 		>
 			<SongSummary

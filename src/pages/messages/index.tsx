@@ -1,23 +1,21 @@
 import { useInfiniteQuery } from "@tanstack/react-query";
-import { router } from "expo-router";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { type Conversation, getConversationsQuery } from "~/api/conversation";
 import { flattenPages } from "~/api/pagination";
+import { FirstStepButton } from "~/components/first-step-button";
 import { PagedList } from "~/components/screen/paged-list";
 import { Screen } from "~/components/screen/screen";
 import { EmptyState } from "~/components/states/empty-state";
 import { NoResults } from "~/components/states/no-results";
 import { useDebouncedValue } from "~/hooks/debounced-value";
-import { Button } from "~/primitives/button";
+import { useRole } from "~/hooks/role";
 import { MessagesIcon } from "~/primitives/icons";
 import { SearchField } from "~/primitives/search-field";
-import { useOutboxEntries, useRealtime } from "~/realtime/context";
+import { useOutboxEntries } from "~/realtime/context";
 import { brandPalette } from "~/theme/palettes";
 import { cleanText } from "~/utils/input/text";
 import { ConversationRow } from "./conversation-row";
-
-const MAX_SEARCH_LENGTH = 100;
 
 /** A live message changes a row's time and leaves its position in the cache. */
 function sortByLastMessage(conversations: Conversation[]) {
@@ -28,20 +26,13 @@ function sortByLastMessage(conversations: Conversation[]) {
 
 function NoConversations() {
 	const { t } = useTranslation();
-	const { role } = useRealtime().session;
+	const role = useRole();
 	return (
 		<EmptyState
 			icon={MessagesIcon}
 			title={t("messages.empty.title")}
 			message={t(`messages.empty.${role}`)}
-			action={
-				<Button
-					label={t(`messages.empty.${role}Action`)}
-					onPress={() =>
-						router.navigate(role === "owner" ? "/my-songs" : "/browse")
-					}
-				/>
-			}
+			action={<FirstStepButton />}
 		/>
 	);
 }
@@ -70,7 +61,6 @@ export function MessagesPage() {
 						label={t("messages.search")}
 						value={searchText}
 						onChangeText={setSearchText}
-						maxLength={MAX_SEARCH_LENGTH}
 					/>
 				}
 				renderItem={(conversation) => (

@@ -110,3 +110,15 @@ it("shows the cached list under the Offline banner on an offline start", async (
 	expect(await screen.findByText("Mara Voss")).toBeOnTheScreen();
 	expect(screen.getByText("Offline.")).toBeOnTheScreen();
 });
+
+it("clears the unread count of a search result that has been opened", async () => {
+	const { actor, network } = await openMessages(["Ask Lúa first", "Thanks"]);
+	await network.waitForSocket();
+	await actor.paste(screen.getByRole("searchbox"), "lua");
+
+	await pressButtons(/^Mara Voss, 2 unread, Ask Lúa/);
+	await screen.findByLabelText("Mara Voss: Thanks");
+	await pressButtons("Back");
+
+	expect(await findButton(/^Mara Voss, Ask Lúa/)).toBeOnTheScreen();
+});

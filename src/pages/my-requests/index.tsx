@@ -5,7 +5,7 @@ import { View } from "react-native";
 import { flattenPages } from "~/api/pagination";
 import { getRequestsQuery, type RequestStatus } from "~/api/request";
 import { ChipGroup } from "~/components/chip-group";
-import { BrowseSongsButton } from "~/components/request/browse-songs-button";
+import { FirstStepButton } from "~/components/first-step-button";
 import { RequestRow } from "~/components/request/request-row";
 import { PagedList } from "~/components/screen/paged-list";
 import { Screen } from "~/components/screen/screen";
@@ -15,6 +15,7 @@ import { Button } from "~/primitives/button";
 import { Divider } from "~/primitives/divider";
 import { RequestsIcon } from "~/primitives/icons";
 import { brandPalette, getSongPalette } from "~/theme/palettes";
+import { SubmitProofButton } from "./submit-proof-button";
 
 const FILTERS = [
 	"all",
@@ -74,11 +75,12 @@ export function MyRequestsPage() {
 				renderItem={(request, index) => (
 					<View>
 						{request && request.status !== requests?.[index - 1]?.status ? (
-							<SectionTitle title={t(`requests.groups.${request.status}`)} />
+							<SectionTitle title={t(`requests.status.${request.status}`)} />
 						) : (
 							index > 0 && <Divider />
 						)}
 						<RequestRow subject="song" request={request} />
+						{request && <SubmitProofButton request={request} />}
 					</View>
 				)}
 				emptyState={<NoRequests filter={filter} />}
@@ -95,7 +97,7 @@ function NoRequests({ filter }: { filter: Filter }) {
 				icon={RequestsIcon}
 				title={t("requests.list.empty.title")}
 				message={t("requests.list.empty.message")}
-				action={<BrowseSongsButton />}
+				action={<FirstStepButton />}
 			/>
 		);
 	}

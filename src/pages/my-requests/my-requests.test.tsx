@@ -73,3 +73,12 @@ it("offers Retry after an error", async () => {
 
 	expect(await findButton("Retry")).toBeVisible();
 });
+
+it("opens Submit Proof from an accepted request", async () => {
+	const { influencer } = await createDeal({ status: "accepted" });
+	await renderApp({ user: influencer, location });
+
+	await pressButtons("Submit Proof for Low Tide");
+
+	expect(await screen.findByLabelText("Link 1")).toBeOnTheScreen();
+});

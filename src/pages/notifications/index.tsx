@@ -14,13 +14,14 @@ import {
 	notificationsQuery,
 } from "~/api/notification";
 import { flattenPages } from "~/api/pagination";
+import { FirstStepButton } from "~/components/first-step-button";
 import { PagedList } from "~/components/screen/paged-list";
 import { Screen } from "~/components/screen/screen";
 import { EmptyState } from "~/components/states/empty-state";
 import { WriteButton } from "~/components/write-button";
+import { useRole } from "~/hooks/role";
 import { BellIcon } from "~/primitives/icons";
 import { showErrorToast } from "~/primitives/toast";
-import { useRealtime } from "~/realtime/context";
 import { brandPalette } from "~/theme/palettes";
 import { getErrorMessage } from "~/utils/error-message";
 import { NotificationRow } from "./notification-row";
@@ -52,7 +53,7 @@ function MarkAllReadButton() {
 /** An owner's tab, and the screen behind an influencer's bell. */
 export function NotificationsPage() {
 	const { t } = useTranslation();
-	const { role } = useRealtime().session;
+	const role = useRole();
 	const queryClient = useQueryClient();
 	const query = useInfiniteQuery(notificationsQuery);
 	// A failure leaves the unread mark, and the record opens all the same.
@@ -90,6 +91,7 @@ export function NotificationsPage() {
 						icon={BellIcon}
 						title={t("notifications.empty.title")}
 						message={t(`notifications.empty.${role}`)}
+						action={<FirstStepButton />}
 					/>
 				}
 			/>

@@ -129,3 +129,11 @@ it("lists events and offers Settings when permission is denied", async () => {
 		await screen.findByText("Mara Voss accepted your offer"),
 	).toBeOnTheScreen();
 });
+
+it("leads an influencer with no event to Browse", async () => {
+	await renderApp({ user: await createInfluencer(), location: "/inbox" });
+
+	await pressButtons("Browse Songs");
+
+	expect(await screen.findByRole("tab", { name: "Browse" })).toBeSelected();
+});

@@ -36,7 +36,9 @@ export function PermissionNotice() {
 					variant="outlined"
 					size="small"
 					label={t(
-						`notifications.permission.${isDenied ? "openSettings" : "request"}`,
+						isDenied
+							? "common.openSettings"
+							: "notifications.permission.request",
 					)}
 					onPress={() => void (isDenied ? openSettings() : requestPermission())}
 				/>

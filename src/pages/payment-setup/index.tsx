@@ -15,7 +15,7 @@ import {
 import { WriteButton } from "~/components/write-button";
 import { useRole } from "~/hooks/role";
 import { RetryIcon } from "~/primitives/icons";
-import { Skeleton } from "~/primitives/skeleton";
+import { Skeleton, SkeletonGroup } from "~/primitives/skeleton";
 import { brandPalette } from "~/theme/palettes";
 import { AccountCard, CARD_HEIGHT } from "./account-card";
 import { PaymentFacts } from "./payment-facts";
@@ -60,7 +60,12 @@ export function PaymentSetupPage() {
 			}
 		>
 			<ScreenScrollView onRefresh={accountQuery.refetch}>
-				{!isReady && (fallback ?? <Skeleton style={styles.cardSkeleton} />)}
+				{!isReady &&
+					(fallback ?? (
+						<SkeletonGroup>
+							<Skeleton style={styles.cardSkeleton} />
+						</SkeletonGroup>
+					))}
 				{isReady && (
 					<>
 						<RefreshErrorNotice query={{ ...accountQuery, data: status }} />

@@ -1,6 +1,5 @@
 import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 import { ContentRequirementsCard } from "~/components/content-requirements-card";
 import { CostCard } from "~/components/request/cost-card";
@@ -8,6 +7,7 @@ import { SectionTitle } from "~/components/section-title";
 import { useRole } from "~/hooks/role";
 import { Button } from "~/primitives/button";
 import { Card } from "~/primitives/card";
+import { SkeletonGroup } from "~/primitives/skeleton";
 import { ExtraActions } from "./actions/extra-actions";
 import type { BodyProps } from "./body-props";
 import { DealResources } from "./deal-resources";
@@ -65,17 +65,11 @@ export function Overview(props: BodyProps) {
 }
 
 export function OverviewSkeleton() {
-	const { t } = useTranslation();
 	return (
-		<View
-			accessible
-			role="progressbar"
-			aria-label={t("common.loading")}
-			style={styles.skeleton}
-		>
+		<SkeletonGroup style={styles.skeleton}>
 			<OverviewHeader request={undefined} />
 			<TimelineSkeleton />
-		</View>
+		</SkeletonGroup>
 	);
 }
 

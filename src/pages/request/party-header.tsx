@@ -1,9 +1,9 @@
-import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 import type { PromotionRequest } from "~/api/request";
 import { Avatar } from "~/components/image/avatar";
+import { useOpenProfile } from "~/components/profile/use-open-profile";
 import { getOtherParty } from "~/components/request/request-parties";
 import { formatUserStatistics } from "~/components/user-statistics";
 import { useRole } from "~/hooks/role";
@@ -18,13 +18,14 @@ type Props = { request: PromotionRequest; isProminent?: boolean };
 export function PartyHeader({ request, isProminent = false }: Props) {
 	const { t } = useTranslation();
 	const viewer = useRole();
+	const openProfile = useOpenProfile();
 	const user = getOtherParty(request, viewer);
 	const showsPaymentReady =
 		viewer === "influencer" && request.isOpen && request.owner.paymentReady;
 	return (
 		<Pressable
 			accessibilityHint={t("requests.parties.viewProfile")}
-			onPress={() => router.push(`/users/${user.id}`)}
+			onPress={() => openProfile(user)}
 			style={styles.row}
 		>
 			<Avatar user={user} size={isProminent ? 72 : 48} />

@@ -5,13 +5,13 @@ import type { PromotionRequest } from "~/api/request";
 import { reviseOffer } from "~/api/request-actions";
 import { FormAmountField } from "~/components/form/form-amount-field";
 import { getParsedValue, parseTypedAmount } from "~/components/form/schemas";
-import { FormPlaceholder } from "~/components/request/form-placeholder";
 import {
 	createOfferAmountSchema,
 	parseOfferAmount,
 } from "~/components/request/offer-amount";
 import { OverBudgetWarning } from "~/components/request/over-budget-warning";
 import { RequestForm } from "~/components/request/request-form";
+import { RequestFormPlaceholder } from "~/components/request/request-form-placeholder";
 import { useRouteRequest } from "~/components/request/use-route-request";
 import { formatMoney } from "~/utils/format-number";
 
@@ -19,7 +19,12 @@ export function ReviseOfferPage() {
 	const { t } = useTranslation();
 	const { query, request } = useRouteRequest();
 	if (!request) {
-		return <FormPlaceholder title={t("requests.revise.title")} query={query} />;
+		return (
+			<RequestFormPlaceholder
+				title={t("requests.revise.title")}
+				query={query}
+			/>
+		);
 	}
 	return <ReviseForm request={request} />;
 }

@@ -54,10 +54,10 @@ function RoleOption({ accountRole, isSelected, onPress }: RoleOptionProps) {
 		>
 			<View style={styles.title}>
 				<Icon source={roleIcons[accountRole]} size={20} isFilled={isSelected} />
-				<Text variant="label">{t(`auth.signUp.${accountRole}.title`)}</Text>
+				<Text variant="label">{t(`profile.roles.${accountRole}`)}</Text>
 			</View>
 			<Text variant="secondary" color="secondary">
-				{t(`auth.signUp.${accountRole}.description`)}
+				{t(`auth.signUp.roleDescriptions.${accountRole}`)}
 			</Text>
 		</Pressable>
 	);

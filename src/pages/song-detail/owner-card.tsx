@@ -1,10 +1,10 @@
-import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 import type { Song } from "~/api/song";
 import { Avatar } from "~/components/image/avatar";
 import { ListRow } from "~/components/item/list-row";
+import { useOpenProfile } from "~/components/profile/use-open-profile";
 import { formatUserStatistics } from "~/components/user-statistics";
 import { Badge } from "~/primitives/badge";
 import { Card } from "~/primitives/card";
@@ -23,6 +23,7 @@ type Props = {
 /** What an influencer weighs before offering: the budget, and whether its owner pays. */
 export function OwnerCard({ song }: Props) {
 	const { t } = useTranslation();
+	const openProfile = useOpenProfile();
 	const owner = song?.owner;
 	return (
 		<Card style={styles.card}>
@@ -33,7 +34,7 @@ export function OwnerCard({ song }: Props) {
 						tone={owner.paymentReady ? "success" : "warning"}
 						label={t(
 							owner.paymentReady
-								? "songs.detail.paymentReady"
+								? "requests.parties.paymentReady"
 								: "songs.detail.paymentNotReady",
 						)}
 					/>
@@ -48,12 +49,12 @@ export function OwnerCard({ song }: Props) {
 			<ListRow
 				leading={<Avatar user={owner} size={44} />}
 				title={owner?.fullName}
-				subtitle={owner && t("songs.detail.ownerRole")}
+				subtitle={owner && t("profile.roles.owner")}
 				lineCount={2}
 				trailing={
 					owner && <Icon source={ForwardIcon} size={16} color="secondary" />
 				}
-				onPress={() => router.push(`/users/${owner?.id}`)}
+				onPress={owner && (() => openProfile(owner))}
 			/>
 			<TextOrSkeleton variant="secondary" color="secondary">
 				{owner && formatUserStatistics(owner.userStatistics)}

@@ -106,7 +106,10 @@ export function OwnerMenuButton({ song }: { song: Song }) {
 			toggleActive,
 			disableItem(remove, dealsReason),
 		].map((item) =>
-			disableItem(item, isOffline ? t("songs.menu.offlineReason") : undefined),
+			disableItem(
+				item,
+				isOffline ? t("common.offline.unavailable") : undefined,
+			),
 		);
 	}
 

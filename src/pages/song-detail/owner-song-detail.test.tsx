@@ -107,7 +107,7 @@ describe("the offers", () => {
 
 		await openSong(owner, song);
 
-		expect(screen.getByRole("radio", { name: "In progress" })).toBeChecked();
+		expect(screen.getByRole("radio", { name: "Under way" })).toBeChecked();
 		expect(await findButton(/Jules Park/)).toBeOnTheScreen();
 	});
 
@@ -115,7 +115,7 @@ describe("the offers", () => {
 		const { owner, song } = await createDeal({ status: "rejected" });
 		const { actor } = await openSong(owner, song);
 
-		await actor.press(screen.getByRole("radio", { name: "Closed" }));
+		await actor.press(screen.getByRole("radio", { name: "Ended" }));
 
 		expect(await findButton(/Jules Park/)).toHaveTextContent(/Rejected/);
 	});
@@ -136,7 +136,7 @@ describe("the offers", () => {
 		}
 		const { actor } = await openSong(owner, song);
 
-		await actor.press(screen.getByRole("radio", { name: "Closed" }));
+		await actor.press(screen.getByRole("radio", { name: "Ended" }));
 
 		expect(await screen.findByText("$1.00")).toBeOnTheScreen();
 	});

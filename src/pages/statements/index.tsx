@@ -8,6 +8,7 @@ import { QueryScrollView } from "~/components/screen/query-scroll-view";
 import { Screen } from "~/components/screen/screen";
 import { useRole } from "~/hooks/role";
 import { Divider } from "~/primitives/divider";
+import { SkeletonGroup } from "~/primitives/skeleton";
 import { Text } from "~/primitives/text";
 import { StatementRow } from "./statement-row";
 import { getStatementYears } from "./years";
@@ -23,7 +24,11 @@ export function StatementsPage() {
 			<QueryScrollView query={userQuery}>
 				<Text color="secondary">{t(`profile.statements.intro.${role}`)}</Text>
 				<View>
-					{!years && <ListRow title={undefined} />}
+					{!years && (
+						<SkeletonGroup>
+							<ListRow title={undefined} />
+						</SkeletonGroup>
+					)}
 					{years?.map((year, index) => (
 						<Fragment key={year}>
 							<StatementRow year={year} isCurrentYear={index === 0} />

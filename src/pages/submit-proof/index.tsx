@@ -6,8 +6,8 @@ import { submitProof } from "~/api/request-actions";
 import { FormTextField } from "~/components/form/form-text-field";
 import { BudgetShortfallNotice } from "~/components/request/budget-shortfall-notice";
 import { DeclineReason } from "~/components/request/decline-reason";
-import { FormPlaceholder } from "~/components/request/form-placeholder";
 import { RequestForm } from "~/components/request/request-form";
+import { RequestFormPlaceholder } from "~/components/request/request-form-placeholder";
 import { useRouteRequest } from "~/components/request/use-route-request";
 import { Text } from "~/primitives/text";
 import { cleanText } from "~/utils/input/text";
@@ -18,7 +18,9 @@ export function SubmitProofPage() {
 	const { t } = useTranslation();
 	const { query, request } = useRouteRequest();
 	if (!request) {
-		return <FormPlaceholder title={t("requests.proof.title")} query={query} />;
+		return (
+			<RequestFormPlaceholder title={t("requests.proof.title")} query={query} />
+		);
 	}
 	return <ProofForm request={request} />;
 }

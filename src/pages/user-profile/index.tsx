@@ -7,6 +7,7 @@ import { MessageButton } from "~/components/message-button";
 import { Notice } from "~/components/notice";
 import { ProfileHeader } from "~/components/profile/profile-header";
 import { TrackRecord } from "~/components/profile/track-record";
+import { useOpenedUser } from "~/components/profile/use-open-profile";
 import { SafetyMenuButton } from "~/components/safety/safety-menu-button";
 import { UnblockButton } from "~/components/safety/unblock-button";
 import { QueryScrollView } from "~/components/screen/query-scroll-view";
@@ -24,6 +25,7 @@ export function UserProfilePage() {
 	const isOwnProfile = session?.userId === id;
 	const profileQuery = useQuery(getProfileQuery(id));
 	const profile = profileQuery.data;
+	const openedUser = useOpenedUser(id);
 	// A conversation is always between a song owner and an influencer.
 	const canMessage =
 		profile && !profile.isBlocked && profile.role !== session?.role;
@@ -50,7 +52,7 @@ export function UserProfilePage() {
 			}
 		>
 			<QueryScrollView query={profileQuery}>
-				<ProfileHeader user={profile} subtitle={subtitle} />
+				<ProfileHeader user={profile ?? openedUser} subtitle={subtitle} />
 				{profile?.isBlocked && (
 					<Notice
 						tone="warning"

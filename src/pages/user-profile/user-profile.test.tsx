@@ -113,3 +113,17 @@ it("says that an unknown user is gone", async () => {
 		await screen.findByRole("heading", { name: "This is no longer here" }),
 	).toBeOnTheScreen();
 });
+
+it("paints the name from the previous screen before the profile arrives", async () => {
+	const { influencer, song } = await createDeal();
+	await renderApp({
+		user: influencer,
+		location: `/songs/${song.id}`,
+		beforeRender: ({ network }) => network.hangRoute("GET /users/:id"),
+	});
+
+	await pressButtons(/^Mara Voss/);
+
+	await screen.findByRole("heading", { name: "Profile" });
+	expect(screen.getByText("Mara Voss")).toBeOnTheScreen();
+});

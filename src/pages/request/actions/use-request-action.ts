@@ -111,6 +111,8 @@ export function useRequestAction(
 	}
 
 	function start() {
+		// The buttons are disabled only at the next render, after a quick second tap.
+		if (queryClient.isMutating({ mutationKey }) > 0) return;
 		switch (action) {
 			case "submit_proof":
 			case "decline":
