@@ -15,6 +15,11 @@ export const blocks = pgTable(
 	},
 	(table) => [
 		primaryKey({ columns: [table.blockerId, table.blockedId] }),
+		index("blocks_list_index").on(
+			table.blockerId,
+			table.createdAt,
+			table.blockedId,
+		),
 		index("blocks_blocked_index").on(table.blockedId),
 	],
 );

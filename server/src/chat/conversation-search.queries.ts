@@ -4,8 +4,7 @@ import type { Database } from "../database/database";
 import {
 	containsTerms,
 	findSearchIndex,
-	matchesTrigrams,
-	matchesTrigramsOrSymbols,
+	matchesIndexedTerms,
 } from "../search/search-condition";
 import { users } from "../user/user.table";
 import { conversationMembers, conversations, messages } from "./chat.table";
@@ -79,7 +78,7 @@ export function findIndexedHits(
 		.where(
 			and(
 				sql`array[${messages.senderId}, ${messages.recipientId}] @> array[${userId}::uuid]`,
-				matchesTrigramsOrSymbols(messages.searchText, searchTerms),
+				matchesIndexedTerms(messages.searchText, searchTerms),
 			),
 		)
 		.groupBy(messages.conversationId)
@@ -97,7 +96,9 @@ export function findIndexedHits(
 		})
 		.from(conversationMembers)
 		.innerJoin(users, eq(users.id, conversationMembers.participantId))
-		.where(and(isListedAfterCursor, matchesTrigrams(SEARCH_NAME, searchTerms)))
+		.where(
+			and(isListedAfterCursor, matchesIndexedTerms(SEARCH_NAME, searchTerms)),
+		)
 		.orderBy(...NEWEST_FIRST)
 		.limit(rowLimit);
 	const hits = unionAll(nameHits, messageHits).as("hits");

@@ -63,6 +63,7 @@ describe.each([
 			"Olé, yes",
 			"Bye",
 		]);
+		await createNamedChat(owner, "山田 花子", ["Zzz"]);
 		await createNamedChat(await createOwner(app), "Kit Lam", [
 			"A secret chorus",
 		]);
@@ -81,6 +82,7 @@ describe.each([
 		["us", ["Tess Adeyemi"]],
 		["oo", []],
 		["投稿", ["Lúa Reis"]],
+		["山田", ["山田 花子"]],
 		["稿投", []],
 		["夜 稿", ["Lúa Reis"]],
 		["?", ["Tess Adeyemi"]],

@@ -28,28 +28,22 @@ export function containsTerms(searchText: SQLWrapper): SQL {
 	))`;
 }
 
-/** For a trigram index. Do not prepare it: the best plan depends on `terms`. */
-export function matchesTrigrams(searchText: SQLWrapper, terms: string[]): SQL {
-	const conditions = terms.map(
-		(term) => sql`${searchText} like to_search_pattern(${term})`,
-	);
-	return sql`(${sql.join(conditions, sql` and `)})`;
-}
-
 /**
- * For an index of trigrams and `to_search_symbols(searchText)`. The symbols
- * narrow a search that has no trigram, such as "%" or "投稿". Takes the
- * placeholder `searchTerms`.
+ * For an index of trigrams and of `to_search_symbols(searchText)`, which serves
+ * a search without a trigram, such as "%" or "投稿". Do not prepare the query:
+ * its best plan depends on `terms`. Also takes the placeholder `searchTerms`.
  */
-export function matchesTrigramsOrSymbols(
+export function matchesIndexedTerms(
 	searchText: SQLWrapper,
 	terms: string[],
 ): SQL {
-	if (terms.some((term) => TERM_WITH_TRIGRAM.test(term))) {
-		return matchesTrigrams(searchText, terms);
-	}
-	return sql`(to_search_symbols(${searchText}) @> to_search_symbols(to_search_text(${terms.join(" ")}))
-		and ${containsTerms(searchText)})`;
+	const conditions = terms.some((term) => TERM_WITH_TRIGRAM.test(term))
+		? terms.map((term) => sql`${searchText} like to_search_pattern(${term})`)
+		: [
+				sql`to_search_symbols(${searchText}) @> to_search_symbols(to_search_text(${terms.join(" ")}))`,
+				containsTerms(searchText),
+			];
+	return sql`(${sql.join(conditions, sql` and `)})`;
 }
 
 /**

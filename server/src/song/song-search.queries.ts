@@ -1,9 +1,6 @@
 import { and, type SQL, sql } from "drizzle-orm";
 import type { Database } from "../database/database";
-import {
-	containsTerms,
-	matchesTrigramsOrSymbols,
-} from "../search/search-condition";
+import { containsTerms, matchesIndexedTerms } from "../search/search-condition";
 import {
 	IS_AFTER_CURSOR,
 	ROW_LIMIT,
@@ -43,7 +40,7 @@ export function selectIndexedMatches(
 	terms: string[],
 	condition?: SQL,
 ) {
-	const isMatch = matchesTrigramsOrSymbols(songs.searchText, terms);
+	const isMatch = matchesIndexedTerms(songs.searchText, terms);
 	// Materialized, so that the planner cannot scan newest first again.
 	return selectCandidates(
 		database,

@@ -74,6 +74,7 @@ export const users = pgTable(
 		index("users_name_search_index").using(
 			"gin",
 			sql`to_search_text(' ' || ${table.fullName}) gin_trgm_ops`,
+			sql`to_search_symbols(to_search_text(' ' || ${table.fullName}))`,
 		),
 		index("users_suspended_index")
 			.on(table.id)
