@@ -9,15 +9,24 @@ import { getIncomingDirectory, MediaStorage } from "./media-storage";
 import { MediaUrlService } from "./media-url.service";
 import { UploadController } from "./upload.controller";
 import { UploadService } from "./upload.service";
+import { UploadScheduler } from "./upload-scheduler";
 
 @Module({
 	imports: [
 		MulterModule.registerAsync({
 			inject: [Settings],
-			useFactory: (settings: Settings) => ({
-				dest: getIncomingDirectory(settings),
-				limits: { fileSize: MAXIMUM_AUDIO_BYTES, fields: 10, fieldSize: 1024 },
-			}),
+			useFactory: (settings: Settings) => {
+				const scheduler = new UploadScheduler();
+				return {
+					dest: getIncomingDirectory(settings),
+					limits: {
+						fileSize: MAXIMUM_AUDIO_BYTES,
+						fields: 10,
+						fieldSize: 1024,
+					},
+					streamHandler: scheduler.pipeRequest.bind(scheduler),
+				};
+			},
 		}),
 	],
 	controllers: [MediaController, UploadController],
