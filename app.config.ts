@@ -6,6 +6,37 @@ type Variant = "development" | "production";
 const LIGHT_BACKGROUND = "#f3f1ee";
 const DARK_BACKGROUND = "#1e1b1a";
 
+/** Gradle would merge these from libraries, for features that the app does not use. */
+const UNUSED_ANDROID_PERMISSIONS = [
+	// expo-network's IP address
+	"android.permission.ACCESS_WIFI_STATE",
+	// expo-secure-store's biometric prompt
+	"android.permission.USE_BIOMETRIC",
+	"android.permission.USE_FINGERPRINT",
+	// expo-application's install referrer
+	"com.google.android.finsky.permission.BIND_GET_INSTALL_REFERRER_SERVICE",
+	// expo-notifications' scheduled and remote notifications
+	"android.permission.RECEIVE_BOOT_COMPLETED",
+	"com.google.android.c2dm.permission.RECEIVE",
+	// expo-notifications' launcher badges
+	"android.permission.READ_APP_BADGE",
+	"com.anddoes.launcher.permission.UPDATE_COUNT",
+	"com.htc.launcher.permission.READ_SETTINGS",
+	"com.htc.launcher.permission.UPDATE_SHORTCUT",
+	"com.huawei.android.launcher.permission.CHANGE_BADGE",
+	"com.huawei.android.launcher.permission.READ_SETTINGS",
+	"com.huawei.android.launcher.permission.WRITE_SETTINGS",
+	"com.majeur.launcher.permission.UPDATE_BADGE",
+	"com.oppo.launcher.permission.READ_SETTINGS",
+	"com.oppo.launcher.permission.WRITE_SETTINGS",
+	"com.sec.android.provider.badge.permission.READ",
+	"com.sec.android.provider.badge.permission.WRITE",
+	"com.sonyericsson.home.permission.BROADCAST_BADGE",
+	"com.sonymobile.home.permission.PROVIDER_INSERT_BADGE",
+	"me.everything.badger.permission.BADGE_COUNT_READ",
+	"me.everything.badger.permission.BADGE_COUNT_WRITE",
+];
+
 function getApiUrl(variant: Variant) {
 	const apiUrl = process.env.EXPO_PUBLIC_API_URL;
 	if (variant === "development") {
@@ -50,17 +81,21 @@ export function createAppConfig(variant: Variant): ExpoConfig {
 				monochromeImage: "./assets/monochrome-icon.png",
 				backgroundColor: DARK_BACKGROUND,
 			},
-			predictiveBackGestureEnabled: true,
+			// React Native registers its back callback on Android 16 and later only. With this on,
+			// Back would leave the app from any screen on Android 13 to 15.
+			predictiveBackGestureEnabled: false,
 			// The query cache and the outbox hold private messages.
 			allowBackup: false,
 			blockedPermissions: [
-				"android.permission.RECEIVE_BOOT_COMPLETED",
+				...UNUSED_ANDROID_PERMISSIONS,
 				...(isDevelopment ? [] : ["android.permission.SYSTEM_ALERT_WINDOW"]),
 			],
 		},
 		plugins: [
 			["expo-router", { sitemap: false }],
 			["expo-dev-client", { addGeneratedScheme: isDevelopment }],
+			// The texts are English, and Android would mirror the layout under a right-to-left locale.
+			["expo-localization", { supportsRTL: false }],
 			["expo-secure-store", { faceIDPermission: false }],
 			[
 				"expo-image-picker",
