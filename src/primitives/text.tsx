@@ -33,7 +33,10 @@ export function Text({
 		<NativeText
 			maxFontSizeMultiplier={MAXIMUM_FONT_SCALE}
 			{...props}
-			style={[styles.text(variant, color, weight, align), style]}
+			style={[
+				styles.text(variant, color, weight, align, props.adjustsFontSizeToFit),
+				style,
+			]}
 		/>
 	);
 }
@@ -44,9 +47,11 @@ const styles = StyleSheet.create((theme) => ({
 		color: ContentColor,
 		weight: Props["weight"],
 		align: Props["align"],
+		canShrink: boolean | undefined,
 	) => ({
 		fontSize: theme.typography[variant].fontSize,
-		lineHeight: theme.typography[variant].lineHeight,
+		// iOS shrinks the font but not the line, so a line that rounding clips would take the text down to 4 points.
+		lineHeight: canShrink ? undefined : theme.typography[variant].lineHeight,
 		fontFamily: weight
 			? theme.fonts[weight]
 			: theme.typography[variant].fontFamily,

@@ -54,6 +54,11 @@ describe.each([
 	});
 });
 
+it("gives inverseText a value that is not the other theme's text", () => {
+	expect(darkTheme.colors.inverseText).not.toBe(lightTheme.colors.text);
+	expect(lightTheme.colors.inverseText).not.toBe(darkTheme.colors.text);
+});
+
 it.each([..."abcdef"])(
 	"keeps initials at 4.5:1 on the palette of seed %s",
 	(seed) => {

@@ -67,6 +67,8 @@ const darkTones = {
 	info: "#a9c7ff",
 };
 
+// Unistyles applies a theme natively, and React then diffs against the old theme's values. If
+// `inverseText` equalled the other theme's `text`, a label that switches between them would not update.
 export const darkTheme = {
 	...baseTheme,
 	isDark: true,
@@ -77,7 +79,7 @@ export const darkTheme = {
 		raised: "#2c2827",
 		text: PAPER,
 		secondaryText: "rgba(250, 248, 246, 0.72)",
-		inverseText: INK,
+		inverseText: "#171413",
 		surface: "rgba(255, 255, 255, 0.08)",
 		divider: "rgba(255, 255, 255, 0.13)",
 		border: "rgba(250, 248, 246, 0.42)",
@@ -109,7 +111,7 @@ export const lightTheme: Theme = {
 		raised: "#fbfaf9",
 		text: INK,
 		secondaryText: "rgba(30, 27, 26, 0.72)",
-		inverseText: PAPER,
+		inverseText: "#fffdfb",
 		surface: "rgba(255, 255, 255, 0.65)",
 		divider: "rgba(0, 0, 0, 0.09)",
 		border: "rgba(30, 27, 26, 0.5)",

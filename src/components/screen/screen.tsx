@@ -52,15 +52,18 @@ export function Screen({
 	const [topInset, setTopInset] = useState(insets.top + HEADER_HEIGHT);
 	const [footerHeight, setFooterHeight] = useState(0);
 	const [isScrolled, setIsScrolled] = useState(false);
-	const blurTarget = useRef<View>(null);
+	const bodyRef = useRef<View>(null);
+	// On Android, the content of a BlurTargetView disappears as soon as its screen starts to close.
+	const blurTarget = headerProps.isRoot ? bodyRef : undefined;
+	const isInTab = tabBarHeight !== undefined;
 	const setFocusedBlurTarget = useSetAtom(focusedBlurTargetAtom);
 	const safeBottom = tabBarHeight ?? insets.bottom;
 	const hasFooter = Boolean(footer);
 
 	useFocusEffect(
 		useCallback(() => {
-			setFocusedBlurTarget(blurTarget);
-		}, [setFocusedBlurTarget]),
+			if (isInTab) setFocusedBlurTarget(blurTarget);
+		}, [setFocusedBlurTarget, blurTarget, isInTab]),
 	);
 
 	const layout = useMemo<ScreenLayout>(
@@ -74,9 +77,10 @@ export function Screen({
 		[topInset, hasFooter, safeBottom, footerHeight],
 	);
 
+	const Body = blurTarget ? BlurTargetView : View;
 	return (
 		<View style={styles.screen}>
-			<BlurTargetView ref={blurTarget} style={{ flex: 1 }}>
+			<Body ref={bodyRef} style={{ flex: 1 }}>
 				<View style={styles.screen}>
 					{palette && (
 						<Backdrop
@@ -87,7 +91,7 @@ export function Screen({
 					)}
 					<ScreenLayoutContext value={layout}>{children}</ScreenLayoutContext>
 				</View>
-			</BlurTargetView>
+			</Body>
 			<View
 				style={styles.header(insets.top)}
 				onLayout={({ nativeEvent }) => setTopInset(nativeEvent.layout.height)}
