@@ -1,9 +1,10 @@
 import type { Ref } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 import {
 	KeyboardAwareScrollView,
 	type KeyboardAwareScrollViewRef,
+	useKeyboardState,
 } from "react-native-keyboard-controller";
 import { ActionBar } from "~/components/screen/action-bar";
 import { Screen, type ScreenProps } from "~/components/screen/screen";
@@ -16,6 +17,8 @@ import type { FormSubmission } from "./use-form-submission";
 
 /** Leaves room for an error line under the focused field. */
 const FOCUSED_FIELD_CLEARANCE = 48;
+/** Above this text size, the footer's note and the keyboard would cover the focused field. */
+const NOTE_MAXIMUM_FONT_SCALE = 1.3;
 
 type Props = Omit<ScreenProps, "footer"> & {
 	submission: FormSubmission;
@@ -39,13 +42,18 @@ export function FormScreen({
 	...screenProps
 }: Props) {
 	const { t } = useTranslation();
+	const { fontScale } = useWindowDimensions();
+	const isNoteHidden =
+		useKeyboardState(({ isVisible }) => isVisible) &&
+		fontScale > NOTE_MAXIMUM_FONT_SCALE;
+	// An invalid field that cannot take the focus, such as a checkbox, can be out of view.
+	const note = submission.hasInvalidFields
+		? t("common.invalidFields")
+		: footerNote;
 	const footer = (
 		<ActionBar
 			errorMessage={submission.errorMessage}
-			// An invalid field that cannot take the focus, such as a checkbox, can be out of view.
-			note={
-				submission.hasInvalidFields ? t("common.invalidFields") : footerNote
-			}
+			note={isNoteHidden ? undefined : note}
 			primary={
 				<WriteButton
 					variant={isDestructive ? "destructive" : "filled"}

@@ -12,7 +12,6 @@ import {
 } from "~/api/message";
 import { useScreenLayout } from "~/components/screen/screen-context";
 import { ScreenScrollView } from "~/components/screen/screen-scroll-view";
-import { EmptyState } from "~/components/states/empty-state";
 import {
 	getQueryFallback,
 	type QueryState,
@@ -20,7 +19,6 @@ import {
 } from "~/components/states/query-state";
 import { useIsOffline } from "~/hooks/offline";
 import { Button } from "~/primitives/button";
-import { MessageIcon } from "~/primitives/icons";
 import { useOutboxEntries, useRealtime } from "~/realtime/context";
 import { ChatSkeleton } from "./chat-skeleton";
 import { MessageList } from "./message-list";
@@ -88,18 +86,6 @@ export function History({ conversationId, conversationQuery }: Props) {
 	if (!conversation || (!messages && rows.length === 0)) {
 		return <ChatSkeleton />;
 	}
-	const name = conversation.participant.fullName;
-	if (rows.length === 0) {
-		return (
-			<ScreenScrollView>
-				<EmptyState
-					icon={MessageIcon}
-					title={t("messages.chat.emptyTitle")}
-					message={t("messages.chat.emptyMessage", { name })}
-				/>
-			</ScreenScrollView>
-		);
-	}
 
 	return (
 		<View style={styles.history(topInset)}>
@@ -108,7 +94,7 @@ export function History({ conversationId, conversationQuery }: Props) {
 			</View>
 			<MessageList
 				rows={rows}
-				participantName={name}
+				participantName={conversation.participant.fullName}
 				onStartReached={older.loadOlder}
 			/>
 			{(older.isPending || older.isError) && !isOffline && (

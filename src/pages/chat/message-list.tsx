@@ -7,11 +7,15 @@ import {
 	type ScrollViewProps,
 	View,
 } from "react-native";
-import { KeyboardChatScrollView } from "react-native-keyboard-controller";
+import {
+	KeyboardChatScrollView,
+	KeyboardStickyView,
+} from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { StyleSheet } from "react-native-unistyles";
+import { EmptyState } from "~/components/states/empty-state";
 import { IconButton } from "~/primitives/icon-button";
-import { ExpandIcon } from "~/primitives/icons";
+import { ExpandIcon, MessageIcon } from "~/primitives/icons";
 import { Text } from "~/primitives/text";
 import { spacing } from "~/theme/themes";
 import { formatDay } from "~/utils/format-time";
@@ -30,6 +34,12 @@ const SCROLL_ANCHORING = {
 	startRenderingFromBottom: true,
 	autoscrollToBottomThreshold: 0.2,
 };
+
+const SCROLL_BUTTON_POSITION = {
+	position: "absolute",
+	right: spacing.md,
+	bottom: spacing.md,
+} as const;
 
 /** Lifts the messages as far as the keyboard lifts the composer, which sits above the safe area. */
 function ChatScrollView(props: ScrollViewProps) {
@@ -74,6 +84,7 @@ function ChatItem({
 
 export function MessageList({ rows, participantName, onStartReached }: Props) {
 	const { t } = useTranslation();
+	const insets = useSafeAreaInsets();
 	const listRef = useRef<FlashListRef<ChatRow>>(null);
 	const [isFarFromEnd, setIsFarFromEnd] = useState(false);
 	const lastRow = rows.at(-1);
@@ -105,6 +116,14 @@ export function MessageList({ rows, participantName, onStartReached }: Props) {
 				renderItem={({ item }) => (
 					<ChatItem row={item} participantName={participantName} />
 				)}
+				// A list that mounts under an open keyboard gets no inset, and would hide the first message.
+				ListEmptyComponent={
+					<EmptyState
+						icon={MessageIcon}
+						title={t("messages.chat.emptyTitle")}
+						message={t("messages.chat.emptyMessage", { name: participantName })}
+					/>
+				}
 				renderScrollComponent={ChatScrollView}
 				maintainVisibleContentPosition={SCROLL_ANCHORING}
 				onStartReached={onStartReached}
@@ -115,13 +134,18 @@ export function MessageList({ rows, participantName, onStartReached }: Props) {
 				contentContainerStyle={{ paddingHorizontal: spacing.md }}
 			/>
 			{isFarFromEnd && (
-				<View style={styles.scrollButton}>
-					<IconButton
-						icon={ExpandIcon}
-						label={t("messages.chat.scrollToLatest")}
-						onPress={() => listRef.current?.scrollToEnd({ animated: true })}
-					/>
-				</View>
+				<KeyboardStickyView
+					offset={{ opened: insets.bottom }}
+					style={SCROLL_BUTTON_POSITION}
+				>
+					<View style={styles.scrollButton}>
+						<IconButton
+							icon={ExpandIcon}
+							label={t("messages.chat.scrollToLatest")}
+							onPress={() => listRef.current?.scrollToEnd({ animated: true })}
+						/>
+					</View>
+				</KeyboardStickyView>
 			)}
 		</>
 	);
@@ -130,9 +154,6 @@ export function MessageList({ rows, participantName, onStartReached }: Props) {
 const styles = StyleSheet.create((theme) => ({
 	day: { paddingTop: theme.spacing.sm, paddingBottom: 12 },
 	scrollButton: {
-		position: "absolute",
-		right: theme.spacing.md,
-		bottom: theme.spacing.md,
 		borderRadius: theme.radius.round,
 		backgroundColor: theme.colors.raised,
 		boxShadow: `0 2px 10px ${theme.colors.shadow}`,
