@@ -10,6 +10,7 @@ import { BackHandler, Keyboard, View } from "react-native";
 import { ReduceMotion, useReducedMotion } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { StyleSheet, useUnistyles } from "react-native-unistyles";
+import { useAnnouncement } from "./announcement";
 import { Text } from "./text";
 
 type Props = { title: string; onDismiss: () => void; children: ReactNode };
@@ -37,6 +38,7 @@ export function Sheet({ title, onDismiss, children }: Props) {
 	const insets = useSafeAreaInsets();
 	const isMotionReduced = useReducedMotion();
 	const modalRef = useRef<BottomSheetModal>(null);
+	useAnnouncement(title);
 
 	useEffect(() => {
 		Keyboard.dismiss();

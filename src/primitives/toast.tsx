@@ -1,8 +1,9 @@
-import { AccessibilityInfo, View } from "react-native";
+import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import Toast, { type ToastConfig } from "react-native-toast-message";
 import { StyleSheet } from "react-native-unistyles";
 import { spacing } from "~/theme/themes";
+import { announceMessage } from "./announcement";
 import { playErrorHaptic, playSuccessHaptic } from "./haptics";
 import { Icon, type IconSource } from "./icon";
 import { SuccessIcon, WarningIcon } from "./icons";
@@ -10,13 +11,13 @@ import { Text } from "./text";
 
 export function showSuccessToast(message: string): void {
 	playSuccessHaptic();
-	AccessibilityInfo.announceForAccessibility(message);
+	announceMessage(message);
 	Toast.show({ type: "success", text1: message, visibilityTime: 3000 });
 }
 
 export function showErrorToast(message: string): void {
 	playErrorHaptic();
-	AccessibilityInfo.announceForAccessibility(message);
+	announceMessage(message);
 	Toast.show({ type: "error", text1: message, visibilityTime: 6000 });
 }
 

@@ -10,7 +10,7 @@ const findButton = (name: string | RegExp) =>
 const findNativePlayers = () =>
 	screen.root.findAll((node) => String(node.type) === "Video");
 const getSlider = () =>
-	screen.getByRole("slider", { name: "Position in the song" });
+	screen.getByRole("adjustable", { name: "Position in the song" });
 
 function getNativePlayer() {
 	const [player, ...others] = findNativePlayers();

@@ -69,7 +69,8 @@ export function SeekBar({ song }: { song: PlayableSong }) {
 	return (
 		<View
 			accessible
-			role="slider"
+			// iOS gives role="slider" no trait, and VoiceOver could not adjust it.
+			accessibilityRole="adjustable"
 			aria-label={t("player.position")}
 			aria-valuemin={0}
 			aria-valuemax={durationSec}

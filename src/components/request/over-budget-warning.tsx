@@ -1,7 +1,6 @@
-import { useEffect } from "react";
 import { useTranslation } from "react-i18next";
-import { AccessibilityInfo } from "react-native";
 import { Notice } from "~/components/notice";
+import { useAnnouncement } from "~/primitives/announcement";
 import { WarningIcon } from "~/primitives/icons";
 import { formatMoney } from "~/utils/format-number";
 
@@ -21,10 +20,7 @@ export function OverBudgetWarning({
 	const { t } = useTranslation();
 	const isVisible = amountCents > remainingCents;
 	const title = t("errors.budget_exceeded");
-
-	useEffect(() => {
-		if (isVisible) AccessibilityInfo.announceForAccessibility(title);
-	}, [isVisible, title]);
+	useAnnouncement(isVisible ? title : undefined);
 
 	if (!isVisible) return null;
 	return (

@@ -11,7 +11,7 @@ export function OfflineBanner({ message }: { message?: string }) {
 	const isOffline = useIsOffline();
 	if (!isOffline) return null;
 	return (
-		<View role="status" aria-live="polite" style={styles.banner}>
+		<View role="status" style={styles.banner}>
 			<Icon source={OfflineIcon} size={18} />
 			<Text variant="caption" style={styles.text}>
 				<Text variant="caption" weight="semiBold">

@@ -1,6 +1,7 @@
 import { usePathname } from "expo-router";
 import { atom, useAtomValue, useStore } from "jotai";
 import { type ReactNode, useCallback, useEffect } from "react";
+import { View } from "react-native";
 import { Sheet } from "~/primitives/sheet";
 
 type SheetOptions<Result> = {
@@ -45,7 +46,8 @@ export function useOpenSheet() {
 	);
 }
 
-export function SheetHost() {
+/** Shows the open sheet over `children`, the app's screens. */
+export function SheetHost({ children }: { children: ReactNode }) {
 	const store = useStore();
 	const sheet = useAtomValue(openSheetAtom);
 	const pathname = usePathname();
@@ -55,10 +57,22 @@ export function SheetHost() {
 		if (pathname) store.get(openSheetAtom)?.dismiss();
 	}, [store, pathname]);
 
-	if (!sheet) return null;
 	return (
-		<Sheet key={sheet.key} title={sheet.title} onDismiss={sheet.dismiss}>
-			{sheet.content}
-		</Sheet>
+		<>
+			{/* aria-modal hides nothing from TalkBack. Uncollapsed, the view keeps its children when its props change. */}
+			<View
+				collapsable={false}
+				accessibilityElementsHidden={sheet !== null}
+				importantForAccessibility={sheet ? "no-hide-descendants" : "auto"}
+				style={{ flex: 1 }}
+			>
+				{children}
+			</View>
+			{sheet && (
+				<Sheet key={sheet.key} title={sheet.title} onDismiss={sheet.dismiss}>
+					{sheet.content}
+				</Sheet>
+			)}
+		</>
 	);
 }

@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 import { useIsOffline } from "~/hooks/offline";
+import { useAnnouncement } from "~/primitives/announcement";
 import { Pressable } from "~/primitives/pressable";
 import { Text } from "~/primitives/text";
 import { showErrorToast } from "~/primitives/toast";
@@ -54,6 +55,9 @@ export function UnsentItem({
 	const isOffline = useIsOffline();
 	const isDelayed = useIsDelayed(entry.createdAt);
 	const { clientId, text, errorCode, createdAt } = entry;
+	const refusal = REFUSAL_CODES.find((code) => code === errorCode) ?? "unknown";
+	const refusalText = t(`messages.refusals.${refusal}`);
+	useAnnouncement(errorCode ? refusalText : undefined);
 
 	if (!errorCode && !isOffline && !isDelayed) {
 		return (
@@ -74,7 +78,6 @@ export function UnsentItem({
 		}
 	}
 
-	const refusal = REFUSAL_CODES.find((code) => code === errorCode) ?? "unknown";
 	return (
 		<View style={styles.item}>
 			<Bubble
@@ -90,7 +93,7 @@ export function UnsentItem({
 					align="right"
 					style={styles.status}
 				>
-					{t(`messages.refusals.${refusal}`)}
+					{refusalText}
 				</Text>
 			)}
 			{endsGroup && (

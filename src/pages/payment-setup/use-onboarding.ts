@@ -1,8 +1,8 @@
 import { useMutation, useQueryClient } from "@tanstack/react-query";
 import { useTranslation } from "react-i18next";
-import { AccessibilityInfo } from "react-native";
 import { paymentAccountQuery, startOnboarding } from "~/api/payment-account";
 import { useDevice } from "~/device/context";
+import { announceMessage } from "~/primitives/announcement";
 import { playErrorHaptic, playSuccessHaptic } from "~/primitives/haptics";
 
 /** Opens the provider's hosted page, and rereads the account when the user is back. */
@@ -23,9 +23,7 @@ export function useOnboarding() {
 		onSuccess: (paymentStatus) => {
 			if (paymentStatus === "active") playSuccessHaptic();
 			const status = t(`paymentSetup.status.${paymentStatus}`);
-			AccessibilityInfo.announceForAccessibility(
-				t("paymentSetup.statusLabel", { status }),
-			);
+			announceMessage(t("paymentSetup.statusLabel", { status }));
 		},
 		onError: playErrorHaptic,
 	});

@@ -1,10 +1,10 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { AccessibilityInfo } from "react-native";
 import { ActionBar } from "~/components/screen/action-bar";
 import { Screen } from "~/components/screen/screen";
 import { ScreenScrollView } from "~/components/screen/screen-scroll-view";
 import { EmptyState } from "~/components/states/empty-state";
+import { announceMessage } from "~/primitives/announcement";
 import { Button } from "~/primitives/button";
 import { playSuccessHaptic } from "~/primitives/haptics";
 import { SuccessIcon } from "~/primitives/icons";
@@ -17,7 +17,7 @@ export function ReportPage() {
 
 	function showConfirmation() {
 		playSuccessHaptic();
-		AccessibilityInfo.announceForAccessibility(t("safety.report.sentTitle"));
+		announceMessage(t("safety.report.sentTitle"));
 		setIsSent(true);
 	}
 

@@ -1,7 +1,7 @@
 import { useEffect, useRef } from "react";
-import { AccessibilityInfo } from "react-native";
 import type { PromotionRequest } from "~/api/request";
 import { formatRequestStatus } from "~/components/request/request-status-badge";
+import { announceMessage } from "~/primitives/announcement";
 
 /** Tells screen readers when the status changes on screen, as from Approved to Paid. */
 export function useStatusAnnouncement(request: PromotionRequest | undefined) {
@@ -11,7 +11,7 @@ export function useStatusAnnouncement(request: PromotionRequest | undefined) {
 		const previousStatus = previousStatusRef.current;
 		previousStatusRef.current = status;
 		if (status && previousStatus && status !== previousStatus) {
-			AccessibilityInfo.announceForAccessibility(status);
+			announceMessage(status);
 		}
 	}, [status]);
 }
