@@ -1,14 +1,8 @@
 import type { Page, Route } from "@playwright/test";
 import { createChat } from "~test/factories/chat";
 import { createDeal } from "~test/factories/request";
+import { getButton, getText } from "./harness/locators";
 import { expect, test } from "./harness/test";
-
-const getButton = (page: Page, name: string | RegExp) =>
-	page.getByRole("button", { name, exact: true });
-
-/** Screens lower in the stack stay in the document, hidden. */
-const getText = (page: Page, text: string | RegExp) =>
-	page.getByText(text, { exact: true }).filter({ visible: true }).first();
 
 async function sendMessage(page: Page, text: string) {
 	await page.getByRole("textbox", { name: "Message" }).fill(text);

@@ -1,20 +1,13 @@
 import type { Page } from "@playwright/test";
 import { createAudioFile, getCoverFile } from "~test/factories/file";
 import { createEmail, TEST_PASSWORD } from "~test/factories/user";
+import { getButton, getText } from "./harness/locators";
 import { captureScreen } from "./harness/screenshots";
 import { expect, test } from "./harness/test";
 
 const FIVE_MEGABYTES = 5 * 1024 * 1024;
 const SONG_TITLE = "Night Ferry";
 const PROOF_URL = "https://www.tiktok.com/@tessmoves/video/7301234567890123456";
-
-function getButton(page: Page, name: string | RegExp) {
-	return page.getByRole("button", { name, exact: true });
-}
-
-function getText(page: Page, text: string | RegExp) {
-	return page.getByText(text, { exact: true }).filter({ visible: true }).last();
-}
 
 async function signUp(page: Page, role: RegExp, fullName: string) {
 	await getButton(page, "Sign up").click();

@@ -52,10 +52,6 @@ export async function createExtremeDeal(status: DealStatus) {
 	return { ...deal, location: `/requests/${deal.request.id}` };
 }
 
-export function getButton(page: Page, name: string | RegExp) {
-	return page.getByRole("button", { name, exact: true });
-}
-
 /** Brings the last part of a scrolling screen into view. */
 export async function scrollToEnd(page: Page) {
 	await page.mouse.move(160, 300);

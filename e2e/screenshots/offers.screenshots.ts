@@ -1,6 +1,7 @@
 import { createDeal, createOffer } from "~test/factories/request";
 import { counterOffer, spendBudget } from "~test/factories/request-situation";
 import { createInfluencer } from "~test/factories/user";
+import { getButton } from "../harness/locators";
 import { failRoute } from "../harness/routes";
 import { captureNarrowScreen, captureScreen } from "../harness/screenshots";
 import { expect, test } from "../harness/test";
@@ -8,7 +9,6 @@ import {
 	createExtremeDeal,
 	createParties,
 	createTypicalDeal,
-	getButton,
 	OFFER_NOTE,
 	scrollToEnd,
 } from "./deal-fixtures";

@@ -1,4 +1,3 @@
-import type { Page } from "@playwright/test";
 import { createChat } from "~test/factories/chat";
 import { createDeal } from "~test/factories/request";
 import {
@@ -7,6 +6,7 @@ import {
 	TEST_PASSWORD,
 } from "~test/factories/user";
 import { queryDatabase } from "~test/server/environment";
+import { getButton } from "../harness/locators";
 import { failRoute, hangRoute } from "../harness/routes";
 import {
 	captureNarrowScreen,
@@ -14,9 +14,6 @@ import {
 	LONG_NAME,
 } from "../harness/screenshots";
 import { expect, test } from "../harness/test";
-
-const getButton = (page: Page, name: string) =>
-	page.getByRole("button", { name, exact: true });
 
 async function createInfluencerWithProfile({
 	fullName = "Tess Adeyemi",

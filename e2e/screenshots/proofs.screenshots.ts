@@ -3,12 +3,12 @@ import {
 	declineResubmission,
 	spendBudget,
 } from "~test/factories/request-situation";
+import { getButton } from "../harness/locators";
 import { captureNarrowScreen, captureScreen } from "../harness/screenshots";
 import { expect, test } from "../harness/test";
 import {
 	createExtremeDeal,
 	createTypicalDeal,
-	getButton,
 	SONG_FIELDS,
 } from "./deal-fixtures";
 

@@ -2,10 +2,11 @@ import { createDeal } from "~test/factories/request";
 import { createInfluencerWithProfile } from "~test/factories/request-situation";
 import { createSong } from "~test/factories/song";
 import { createInfluencer, createOwner } from "~test/factories/user";
+import { getButton } from "../harness/locators";
 import { failRoute, hangRoute } from "../harness/routes";
 import { captureNarrowScreen, captureScreen } from "../harness/screenshots";
 import { expect, test } from "../harness/test";
-import { createExtremeDeal, getButton } from "./deal-fixtures";
+import { createExtremeDeal } from "./deal-fixtures";
 
 const DEALS = [
 	["Top Floor", "top-floor", "paid", 21_000, "Kit Lam"],

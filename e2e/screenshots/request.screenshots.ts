@@ -1,13 +1,13 @@
 import { randomUUID } from "node:crypto";
 import { passDeadline, suspendUser } from "~test/factories/request-situation";
 import { createInfluencer } from "~test/factories/user";
+import { getButton } from "../harness/locators";
 import { failRoute, hangRoute } from "../harness/routes";
 import { captureNarrowScreen, captureScreen } from "../harness/screenshots";
 import { expect, test } from "../harness/test";
 import {
 	createExtremeDeal,
 	createTypicalDeal,
-	getButton,
 	scrollToEnd,
 } from "./deal-fixtures";
 

@@ -4,9 +4,6 @@ import { createSong } from "~test/factories/song";
 import { createInfluencer, createOwner } from "~test/factories/user";
 import { LONG_NAME, LONG_TITLE } from "../harness/screenshots";
 
-export const getButton = (page: Page, name: string | RegExp) =>
-	page.getByRole("button", { name, exact: true });
-
 export async function scrollDown(page: Page, distance: number) {
 	await page.mouse.move(8, 320);
 	await page.mouse.wheel(0, distance);

@@ -3,6 +3,7 @@ import type { Page } from "@playwright/test";
 import { createAudioFile, getCoverFile } from "~test/factories/file";
 import { createSong } from "~test/factories/song";
 import { createOwner } from "~test/factories/user";
+import { getButton } from "../harness/locators";
 import { failRoute, hangRoute } from "../harness/routes";
 import {
 	captureNarrowScreen,
@@ -10,7 +11,7 @@ import {
 	LONG_TITLE,
 } from "../harness/screenshots";
 import { expect, test } from "../harness/test";
-import { getButton, scrollDown } from "./song-catalog";
+import { scrollDown } from "./song-catalog";
 
 const MEGABYTE = 1024 * 1024;
 

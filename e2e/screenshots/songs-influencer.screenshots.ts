@@ -1,15 +1,11 @@
 import { createInfluencer } from "~test/factories/user";
 import { getServerUrl } from "~test/server/environment";
 import { ignorePlayRejection } from "../harness/audio";
+import { getButton } from "../harness/locators";
 import { failRoute, hangRoute } from "../harness/routes";
 import { captureNarrowScreen, captureScreen } from "../harness/screenshots";
 import { expect, test } from "../harness/test";
-import {
-	createCatalog,
-	createExtremeSong,
-	getButton,
-	scrollDown,
-} from "./song-catalog";
+import { createCatalog, createExtremeSong, scrollDown } from "./song-catalog";
 
 test("Browse Songs and Song Detail", async ({ openApp }) => {
 	const { song, influencer } = await createCatalog();

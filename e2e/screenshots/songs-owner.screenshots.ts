@@ -1,14 +1,10 @@
 import { createSong } from "~test/factories/song";
 import { createOwner } from "~test/factories/user";
+import { getButton } from "../harness/locators";
 import { failRoute, hangRoute } from "../harness/routes";
 import { captureNarrowScreen, captureScreen } from "../harness/screenshots";
 import { expect, test } from "../harness/test";
-import {
-	createCatalog,
-	createExtremeSong,
-	getButton,
-	scrollDown,
-} from "./song-catalog";
+import { createCatalog, createExtremeSong, scrollDown } from "./song-catalog";
 
 test("My Songs and Song Detail", async ({ openApp }) => {
 	const page = await openApp({ user: (await createCatalog()).owner });

@@ -3,7 +3,7 @@ import { api, type Schemas } from "./client";
 
 export type Message = Schemas["MessageResponse"];
 
-export const MESSAGE_PAGE_SIZE = 50;
+const MESSAGE_PAGE_SIZE = 50;
 
 /** Returns the messages of both lists, oldest first, each sequence once. */
 export function mergeMessages(cached: Message[], received: Message[]) {

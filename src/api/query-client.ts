@@ -23,7 +23,7 @@ const CACHE_KEY = "query-cache";
 const CACHE_VERSION = 1;
 const CACHE_MAX_AGE_MS = 14 * 24 * 60 * 60 * 1000;
 const SAVE_DELAY_MS = 1000;
-const MAX_SAVED_PAGE_COUNT = 3;
+const MAXIMUM_SAVED_PAGE_COUNT = 3;
 
 type SavedCache = { version: number; state: DehydratedState };
 
@@ -70,8 +70,8 @@ function isInfiniteData(data: unknown): data is InfiniteData<unknown> {
 function truncatePages(data: unknown) {
 	return isInfiniteData(data)
 		? {
-				pages: data.pages.slice(0, MAX_SAVED_PAGE_COUNT),
-				pageParams: data.pageParams.slice(0, MAX_SAVED_PAGE_COUNT),
+				pages: data.pages.slice(0, MAXIMUM_SAVED_PAGE_COUNT),
+				pageParams: data.pageParams.slice(0, MAXIMUM_SAVED_PAGE_COUNT),
 			}
 		: data;
 }

@@ -12,7 +12,7 @@ import {
 } from "~/primitives/icons";
 import { Pressable } from "~/primitives/pressable";
 import { Text } from "~/primitives/text";
-import { openLink } from "~/utils/open-link";
+import { openLink } from "./open-link";
 
 type Props = {
 	requirements: ContentRequirements;

@@ -2,13 +2,13 @@ import { useMutation, useQueryClient } from "@tanstack/react-query";
 import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
 import { getConversationsQuery, openConversation } from "~/api/conversation";
+import { getErrorMessage } from "~/api/error-message";
 import { flattenPages } from "~/api/pagination";
 import { useIsOffline } from "~/hooks/offline";
 import { Button, type ButtonProps } from "~/primitives/button";
 import { IconButton } from "~/primitives/icon-button";
 import { MessageIcon } from "~/primitives/icons";
 import { showErrorToast } from "~/primitives/toast";
-import { getErrorMessage } from "~/utils/error-message";
 
 type Props = Pick<ButtonProps, "size" | "variant" | "style"> & {
 	participantId: string;

@@ -43,7 +43,7 @@ export function Field({
 	);
 }
 
-export type InputState = "idle" | "focused" | "invalid" | "plain";
+type InputState = "idle" | "focused" | "invalid" | "plain";
 
 type InputFrameProps = { state: InputState; children: ReactNode };
 

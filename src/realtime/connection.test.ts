@@ -4,7 +4,7 @@ import {
 } from "~test/socket-server";
 import {
 	HEARTBEAT_INTERVAL_MS,
-	MAX_RECONNECT_DELAY_MS,
+	MAXIMUM_RECONNECT_DELAY_MS,
 	RESPONSE_TIMEOUT_MS,
 } from "./connection";
 
@@ -55,7 +55,7 @@ it("reconnects within the maximum delay after a long outage", () => {
 	jest.advanceTimersByTime(3_600_000);
 
 	server.isAcceptingConnections = true;
-	jest.advanceTimersByTime(MAX_RECONNECT_DELAY_MS + 100);
+	jest.advanceTimersByTime(MAXIMUM_RECONNECT_DELAY_MS + 100);
 
 	expect(isConnected()).toBe(true);
 });
@@ -91,7 +91,7 @@ it("reports a suspension and does not reconnect", () => {
 	const { server, onSuspended } = startConnection();
 
 	server.closeClients(4403);
-	jest.advanceTimersByTime(MAX_RECONNECT_DELAY_MS);
+	jest.advanceTimersByTime(MAXIMUM_RECONNECT_DELAY_MS);
 
 	expect(onSuspended).toHaveBeenCalledTimes(1);
 	expect(server.connectionCount).toBe(1);
@@ -102,7 +102,7 @@ it("does not reconnect after stop", () => {
 
 	connection.stop();
 	connection.verify();
-	jest.advanceTimersByTime(MAX_RECONNECT_DELAY_MS);
+	jest.advanceTimersByTime(MAXIMUM_RECONNECT_DELAY_MS);
 
 	expect(server.connectionCount).toBe(1);
 });

@@ -8,7 +8,7 @@ export type ServerFrame = {
 	[Event in keyof ServerEvents]: { event: Event; data: ServerEvents[Event] };
 }[keyof ServerEvents];
 
-export type ConnectionOptions = {
+type ConnectionOptions = {
 	url: string;
 	openSocket: Device["openSocket"];
 	getAccessToken: () => string | undefined;
@@ -20,14 +20,14 @@ const CLOSE_CODE_UNAUTHORIZED = 4401;
 const CLOSE_CODE_SUSPENDED = 4403;
 export const HEARTBEAT_INTERVAL_MS = 25_000;
 export const RESPONSE_TIMEOUT_MS = 10_000;
-const MIN_RECONNECT_DELAY_MS = 500;
-export const MAX_RECONNECT_DELAY_MS = 30_000;
+const MINIMUM_RECONNECT_DELAY_MS = 500;
+export const MAXIMUM_RECONNECT_DELAY_MS = 30_000;
 
 /** The jitter spreads out the clients of a server that has just restarted. */
 function getReconnectDelay(failureCount: number) {
 	const ceiling = Math.min(
-		MIN_RECONNECT_DELAY_MS * 2 ** failureCount,
-		MAX_RECONNECT_DELAY_MS,
+		MINIMUM_RECONNECT_DELAY_MS * 2 ** failureCount,
+		MAXIMUM_RECONNECT_DELAY_MS,
 	);
 	return ceiling * (0.5 + Math.random() / 2);
 }

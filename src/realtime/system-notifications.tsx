@@ -19,10 +19,10 @@ import type {
 	SystemNotifications,
 } from "~/device/types";
 import { getSession } from "~/state/session";
-import { formatNotification } from "~/utils/notification-text";
 import { preferenceStorage } from "~/utils/storage";
 import type { ServerFrame } from "./connection";
 import { useRealtime } from "./context";
+import { formatNotification } from "./notification-text";
 
 const PERMISSION_REQUESTED_KEY = "notificationPermissionRequested";
 

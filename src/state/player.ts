@@ -25,7 +25,7 @@ type Playback = {
 	seekRequest: { seconds: number } | null;
 };
 
-export type PlaybackStatus = "paused" | "buffering" | "playing" | "failed";
+type PlaybackStatus = "paused" | "buffering" | "playing" | "failed";
 
 export const playbackAtom = atom<Playback | null>(null);
 

@@ -4,7 +4,7 @@ import type { TokenStorage } from "~/device/types";
 
 export type Session = { userId: string; role: "owner" | "influencer" };
 export type Tokens = { accessToken: string; refreshToken: string };
-export type SessionEndReason = "expired" | "suspended";
+type SessionEndReason = "expired" | "suspended";
 
 const storedSessionSchema = object({
 	userId: string().required(),

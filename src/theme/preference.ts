@@ -3,7 +3,7 @@ import { UnistylesRuntime } from "react-native-unistyles";
 import { preferenceStorage } from "~/utils/storage";
 
 export const THEME_PREFERENCES = ["system", "light", "dark"] as const;
-export type ThemePreference = (typeof THEME_PREFERENCES)[number];
+type ThemePreference = (typeof THEME_PREFERENCES)[number];
 
 const STORAGE_KEY = "theme";
 

@@ -66,7 +66,7 @@ export async function waitForRequest<Field extends "status" | "lastEventType">(
 	return request;
 }
 
-export function waitForStatus(
+function waitForStatus(
 	user: TestUser,
 	reference: RecordReference,
 	expectedStatus: RequestStatus,

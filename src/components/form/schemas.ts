@@ -1,6 +1,6 @@
 import { t } from "i18next";
 import { string } from "yup";
-import { getFieldErrorMessage } from "~/utils/error-message";
+import { getFieldErrorMessage } from "~/api/error-message";
 import { formatMoney } from "~/utils/format-number";
 import { parseAmount } from "~/utils/input/amount";
 import type { ParseResult } from "~/utils/input/parse-result";

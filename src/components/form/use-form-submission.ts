@@ -7,9 +7,9 @@ import {
 	type UseFormReturn,
 } from "react-hook-form";
 import { ApiError } from "~/api/error";
+import { getErrorMessage, getFieldErrorMessage } from "~/api/error-message";
 import { useIsOffline } from "~/hooks/offline";
 import { playErrorHaptic } from "~/primitives/haptics";
-import { getErrorMessage, getFieldErrorMessage } from "~/utils/error-message";
 import { useDiscardGuard } from "./use-discard-guard";
 
 type Options<Values extends FieldValues, Result> = {

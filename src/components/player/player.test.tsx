@@ -3,10 +3,9 @@ import { signOut } from "~/api/auth";
 import { appendFile, createAudioFile } from "~test/factories/file";
 import { createSong } from "~test/factories/song";
 import { createOwner } from "~test/factories/user";
+import { findButton, pressButtons } from "~test/flows/controls";
 import { renderApp } from "~test/render-app";
 
-const findButton = (name: string | RegExp) =>
-	screen.findByRole("button", { name });
 const findNativePlayers = () =>
 	screen.root.findAll((node) => String(node.type) === "Video");
 const getSlider = () =>
@@ -31,11 +30,9 @@ async function startSong() {
 	await createSong(owner, { title: "Night Ferry" });
 	const song = await createSong(owner, { title: "Low Tide" });
 	const app = await renderApp({ user: owner });
-	const pressButton = async (name: string | RegExp) =>
-		app.actor.press(await findButton(name));
-	await pressButton(/^Low Tide/);
-	await pressButton("Play Low Tide");
-	return { ...app, owner, song, pressButton };
+	await pressButtons(/^Low Tide/);
+	await pressButtons("Play Low Tide");
+	return { ...app, owner, song };
 }
 
 it("buffers until the audio has loaded", async () => {
@@ -48,9 +45,9 @@ it("buffers until the audio has loaded", async () => {
 });
 
 it("pauses", async () => {
-	const app = await startSong();
+	await startSong();
 
-	await app.pressButton("Pause Low Tide");
+	await pressButtons("Pause Low Tide");
 
 	expect(getNativePlayer().props.paused).toBe(true);
 });
@@ -103,10 +100,10 @@ it("rewinds and pauses at the end", async () => {
 
 it("replaces the playing song with the next one", async () => {
 	const app = await startSong();
-	await app.pressButton("Back");
-	await app.pressButton(/^Night Ferry/);
+	await pressButtons("Back");
+	await pressButtons(/^Night Ferry/);
 
-	await app.pressButton("Play Night Ferry");
+	await pressButtons("Play Night Ferry");
 
 	expect(getNativePlayer().props.source.uri).not.toBe(app.song.audioUrl);
 });
@@ -116,7 +113,7 @@ it("stays in the mini player on another tab until it is closed", async () => {
 	await app.actor.press(screen.getByRole("tab", { name: "Profile" }));
 	expect(await findButton("Pause Low Tide")).toBeOnTheScreen();
 
-	await app.pressButton("Close player");
+	await pressButtons("Close player");
 
 	expect(findNativePlayers()).toHaveLength(0);
 });
@@ -150,7 +147,7 @@ it("reports a failure, and retries from the same position", async () => {
 
 	emitPlayerEvent("onError");
 	await screen.findByText(/This song couldn't be played/);
-	await app.pressButton("Retry playing Low Tide");
+	await pressButtons("Retry playing Low Tide");
 
 	expect(getNativePlayer().props.source.startPosition).toBe(7000);
 });

@@ -2,7 +2,7 @@ import { useTranslation } from "react-i18next";
 import { ValueRow } from "~/components/value-row";
 import { formatMoney } from "~/utils/format-number";
 
-export type Fees = {
+type Fees = {
 	feeCents: number;
 	totalCents: number;
 	/** Negative when the amount exceeds the remaining budget. */

@@ -3,12 +3,12 @@ import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 import type { ProofLink } from "~/api/request";
 import { IconTile } from "~/components/item/icon-tile";
+import { openLink } from "~/components/open-link";
 import { platformIcons } from "~/components/social/platforms";
 import { Icon, type IconSource } from "~/primitives/icon";
 import { ExternalIcon, InfoIcon, WarningIcon } from "~/primitives/icons";
 import { Pressable } from "~/primitives/pressable";
 import { type ContentColor, Text } from "~/primitives/text";
-import { openLink } from "~/utils/open-link";
 
 type Props = {
 	link: ProofLink;

@@ -1,11 +1,11 @@
 import { useMutation, useQueryClient } from "@tanstack/react-query";
 import { useTranslation } from "react-i18next";
+import { getErrorMessage } from "~/api/error-message";
 import { setUserBlocked } from "~/api/safety";
 import type { UserSummary } from "~/api/user";
 import { useConfirmation } from "~/components/sheet/use-confirmation";
 import { useRole } from "~/hooks/role";
 import { showErrorToast, showSuccessToast } from "~/primitives/toast";
-import { getErrorMessage } from "~/utils/error-message";
 
 type BlockChange = { user: UserSummary; isBlocked: boolean };
 

@@ -3,9 +3,9 @@ import { useWindowDimensions } from "react-native";
 import type { Schemas } from "~/api/client";
 import { IconTile } from "~/components/item/icon-tile";
 import { ListRow } from "~/components/item/list-row";
+import { openLink } from "~/components/open-link";
 import { Text } from "~/primitives/text";
 import { formatCompactCount } from "~/utils/format-number";
-import { openLink } from "~/utils/open-link";
 import { platformIcons } from "./platforms";
 
 /** Below this width, in points at normal text size, the count would crowd out the handle. */

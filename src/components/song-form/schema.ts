@@ -1,5 +1,6 @@
 import { t } from "i18next";
 import { array, boolean, type InferType, mixed, object, string } from "yup";
+import { getFieldErrorMessage } from "~/api/error-message";
 import { enumValues, limits } from "~/api/generated/limits";
 import type { NewSong, Song } from "~/api/song";
 import {
@@ -10,7 +11,6 @@ import {
 	parseTypedAmount,
 } from "~/components/form/schemas";
 import type { AudioFile, LocalFile } from "~/device/types";
-import { getFieldErrorMessage } from "~/utils/error-message";
 import { formatAmountInput } from "~/utils/format-number";
 import { parseLink } from "~/utils/input/link";
 import { cleanText } from "~/utils/input/text";

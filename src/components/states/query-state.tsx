@@ -1,10 +1,10 @@
 import { t } from "i18next";
 import type { ReactElement } from "react";
 import { isNotFoundError } from "~/api/error";
+import { getErrorMessage } from "~/api/error-message";
 import { Notice } from "~/components/notice";
 import { Button } from "~/primitives/button";
 import { OfflineIcon, RetryIcon, WarningIcon } from "~/primitives/icons";
-import { getErrorMessage } from "~/utils/error-message";
 import { EmptyState } from "./empty-state";
 import { NotFoundState } from "./not-found-state";
 

@@ -6,14 +6,14 @@ import {
 import type { LocalFile, PickResult } from "../types";
 
 /** The largest width that the server stores. */
-const MAX_SIDE_PIXELS = 1024;
+const MAXIMUM_SIDE_PIXELS = 1024;
 
 /** Saves a JPEG, because the server cannot decode HEIC. */
 async function cropToSquare(uri: string): Promise<string> {
 	// The picker can report a size of 0, so the size comes from the decoded image.
 	const source = await ImageManipulator.manipulate(uri).renderAsync();
 	const side = Math.min(source.width, source.height);
-	const outputSide = Math.min(side, MAX_SIDE_PIXELS);
+	const outputSide = Math.min(side, MAXIMUM_SIDE_PIXELS);
 	const square = await ImageManipulator.manipulate(uri)
 		.crop({
 			originX: Math.floor((source.width - side) / 2),

@@ -1,8 +1,9 @@
 import { randomUUID } from "node:crypto";
 import { act, screen, waitFor } from "@testing-library/react-native";
+import { spendBudget } from "~test/factories/request-situation";
 import { createSong } from "~test/factories/song";
 import { createInfluencer, createOwner } from "~test/factories/user";
-import { findButton } from "~test/flows/controls";
+import { findButton, pressButtons } from "~test/flows/controls";
 import { renderApp } from "~test/render-app";
 
 /** Every test file shares one database, so a test searches for a name of its own. */
@@ -115,4 +116,28 @@ it("says that a new search waits for a connection", async () => {
 	expect(
 		await screen.findByRole("heading", { name: "You're offline" }),
 	).toBeOnTheScreen();
+});
+
+it("paints a song's amount from the newest list that holds it", async () => {
+	const owner = await createOwner();
+	const artist = createArtistName();
+	const song = await createSong(owner, {
+		title: "Paper Moon",
+		artist,
+		budgetCents: 50_000,
+	});
+	const app = await renderBrowse();
+	await app.network.waitForSocket();
+	await app.searchSongs(artist);
+	await screen.findByText(artist);
+	await spendBudget(owner, song, 8000);
+	await app.searchSongs(artist.toUpperCase());
+	await waitFor(async () =>
+		expect(await findTile("Paper Moon")).toHaveTextContent(/\$420 left/),
+	);
+	app.network.hangRoute("GET /songs/:id");
+
+	await pressButtons("Paper Moon");
+
+	expect(screen.getByText("$420.00 remaining")).toBeOnTheScreen();
 });

@@ -1,10 +1,10 @@
 import { setStringAsync } from "expo-clipboard";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native-unistyles";
+import { openLink } from "~/components/open-link";
 import { Pressable } from "~/primitives/pressable";
 import { Text } from "~/primitives/text";
 import { showSuccessToast } from "~/primitives/toast";
-import { openLink } from "~/utils/open-link";
 import { splitLinks } from "./links";
 
 type Props = {

@@ -13,7 +13,7 @@ import { useRealtime } from "~/realtime/context";
 import { cleanText, countCharacters } from "~/utils/input/text";
 import { getAccountStorage } from "~/utils/storage";
 
-const MAX_INPUT_HEIGHT = 136;
+const MAXIMUM_INPUT_HEIGHT = 136;
 
 /** The draft is stored on each change, so that leaving the chat loses no text. */
 function useDraft(conversationId: string) {
@@ -96,7 +96,7 @@ const styles = StyleSheet.create((theme) => ({
 	},
 	input: {
 		minHeight: theme.sizes.control,
-		maxHeight: MAX_INPUT_HEIGHT,
+		maxHeight: MAXIMUM_INPUT_HEIGHT,
 		paddingVertical: 14,
 	},
 	sendButton: {

@@ -1,6 +1,6 @@
 import { parseLink } from "~/utils/input/link";
 
-export type TextSegment = { startIndex: number; text: string; url?: string };
+type TextSegment = { startIndex: number; text: string; url?: string };
 
 /** Splits `text` so that each https link is a segment with a `url`. */
 export function splitLinks(text: string): TextSegment[] {

@@ -8,7 +8,7 @@ const GROUP_INTERVAL_MINUTES = 5;
 
 type Receipts = Pick<Conversation, "deliveredSequence" | "readSequence">;
 
-export type DayRow = { type: "day"; key: string; time: string };
+type DayRow = { type: "day"; key: string; time: string };
 
 export type MessageRow = {
 	type: "message";

@@ -2,6 +2,7 @@ import { yupResolver } from "@hookform/resolvers/yup";
 import { useQuery } from "@tanstack/react-query";
 import { useForm, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
+import { getErrorMessage } from "~/api/error-message";
 import { getFeesQuery, type PromotionRequest } from "~/api/request";
 import { counterOffer } from "~/api/request-actions";
 import { FormAmountField } from "~/components/form/form-amount-field";
@@ -14,27 +15,18 @@ import {
 } from "~/components/request/offer-amount";
 import { OverBudgetWarning } from "~/components/request/over-budget-warning";
 import { RequestForm } from "~/components/request/request-form";
-import { RequestFormPlaceholder } from "~/components/request/request-form-placeholder";
-import { useRouteRequest } from "~/components/request/use-route-request";
+import { RequestFormLoader } from "~/components/request/request-form-loader";
 import { useDebouncedValue } from "~/hooks/debounced-value";
 import { Card } from "~/primitives/card";
 import { ErrorText } from "~/primitives/error-text";
 import { Text } from "~/primitives/text";
-import { getErrorMessage } from "~/utils/error-message";
 import { formatMoney } from "~/utils/format-number";
 
 export function CounterOfferPage() {
 	const { t } = useTranslation();
-	const { query, request } = useRouteRequest();
-	if (!request) {
-		return (
-			<RequestFormPlaceholder
-				title={t("requests.counter.title")}
-				query={query}
-			/>
-		);
-	}
-	return <CounterForm request={request} />;
+	return (
+		<RequestFormLoader title={t("requests.counter.title")} form={CounterForm} />
+	);
 }
 
 function CounterForm({ request }: { request: PromotionRequest }) {

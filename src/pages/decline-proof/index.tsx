@@ -8,9 +8,8 @@ import { declineProof } from "~/api/request-actions";
 import { FormTextField } from "~/components/form/form-text-field";
 import { createTextSchema } from "~/components/form/schemas";
 import { RequestForm } from "~/components/request/request-form";
-import { RequestFormPlaceholder } from "~/components/request/request-form-placeholder";
+import { RequestFormLoader } from "~/components/request/request-form-loader";
 import { useDeadlines } from "~/components/request/use-deadlines";
-import { useRouteRequest } from "~/components/request/use-route-request";
 import { Text } from "~/primitives/text";
 import { formatDayCount } from "~/utils/format-deadline";
 import { formatMoney } from "~/utils/format-number";
@@ -21,16 +20,9 @@ const schema = object({ reason: createTextSchema(reasonLimits) });
 
 export function DeclineProofPage() {
 	const { t } = useTranslation();
-	const { query, request } = useRouteRequest();
-	if (!request) {
-		return (
-			<RequestFormPlaceholder
-				title={t("requests.decline.title")}
-				query={query}
-			/>
-		);
-	}
-	return <DeclineForm request={request} />;
+	return (
+		<RequestFormLoader title={t("requests.decline.title")} form={DeclineForm} />
+	);
 }
 
 function DeclineForm({ request }: { request: PromotionRequest }) {

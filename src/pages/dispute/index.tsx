@@ -9,8 +9,7 @@ import { FormTextField } from "~/components/form/form-text-field";
 import { createTextSchema } from "~/components/form/schemas";
 import { DeclineReason } from "~/components/request/decline-reason";
 import { RequestForm } from "~/components/request/request-form";
-import { RequestFormPlaceholder } from "~/components/request/request-form-placeholder";
-import { useRouteRequest } from "~/components/request/use-route-request";
+import { RequestFormLoader } from "~/components/request/request-form-loader";
 import { Text } from "~/primitives/text";
 import { cleanText } from "~/utils/input/text";
 
@@ -19,16 +18,9 @@ const schema = object({ description: createTextSchema(descriptionLimits) });
 
 export function DisputePage() {
 	const { t } = useTranslation();
-	const { query, request } = useRouteRequest();
-	if (!request) {
-		return (
-			<RequestFormPlaceholder
-				title={t("requests.dispute.title")}
-				query={query}
-			/>
-		);
-	}
-	return <DisputeForm request={request} />;
+	return (
+		<RequestFormLoader title={t("requests.dispute.title")} form={DisputeForm} />
+	);
 }
 
 function DisputeForm({ request }: { request: PromotionRequest }) {

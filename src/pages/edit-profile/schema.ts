@@ -1,6 +1,7 @@
 import { t } from "i18next";
 import { array, type InferType, mixed, object, string } from "yup";
 import type { Schemas } from "~/api/client";
+import { getFieldErrorMessage } from "~/api/error-message";
 import { enumValues, limits } from "~/api/generated/limits";
 import {
 	createFieldSchema,
@@ -9,7 +10,6 @@ import {
 	getParsedValue,
 } from "~/components/form/schemas";
 import type { LocalFile } from "~/device/types";
-import { getFieldErrorMessage } from "~/utils/error-message";
 import { parseFollowers } from "~/utils/input/followers";
 import { parseHandle } from "~/utils/input/handle";
 import { parseLink } from "~/utils/input/link";

@@ -1,12 +1,12 @@
 import { useMutation, useQueryClient } from "@tanstack/react-query";
 import { useTranslation } from "react-i18next";
+import { getErrorMessage } from "~/api/error-message";
 import { updateCurrentUser } from "~/api/profile";
 import type { User } from "~/api/user";
 import { useIsOffline } from "~/hooks/offline";
 import { MailIcon } from "~/primitives/icons";
 import { SwitchRow } from "~/primitives/switch-row";
 import { showErrorToast } from "~/primitives/toast";
-import { getErrorMessage } from "~/utils/error-message";
 
 export function EmailRow({ user }: { user: User | undefined }) {
 	const { t } = useTranslation();

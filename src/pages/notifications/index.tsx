@@ -7,6 +7,7 @@ import {
 import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native-unistyles";
+import { getErrorMessage } from "~/api/error-message";
 import {
 	badgesQuery,
 	markNotificationsRead,
@@ -23,7 +24,6 @@ import { useRole } from "~/hooks/role";
 import { BellIcon } from "~/primitives/icons";
 import { showErrorToast } from "~/primitives/toast";
 import { brandPalette } from "~/theme/palettes";
-import { getErrorMessage } from "~/utils/error-message";
 import { NotificationRow } from "./notification-row";
 import { PermissionNotice } from "./permission-notice";
 

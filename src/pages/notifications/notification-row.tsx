@@ -6,9 +6,9 @@ import { Avatar } from "~/components/image/avatar";
 import { Cover } from "~/components/image/cover";
 import { ListRow } from "~/components/item/list-row";
 import { Text } from "~/primitives/text";
+import { formatNotification } from "~/realtime/notification-text";
 import type { Session } from "~/state/session";
 import { formatTimeAgo } from "~/utils/format-time";
-import { formatNotification } from "~/utils/notification-text";
 
 type Props = {
 	/** Undefined renders the row's skeleton. */

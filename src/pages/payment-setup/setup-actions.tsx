@@ -1,8 +1,8 @@
 import { useTranslation } from "react-i18next";
+import { getErrorMessage } from "~/api/error-message";
 import { ActionBar } from "~/components/screen/action-bar";
 import { WriteButton } from "~/components/write-button";
 import { Button } from "~/primitives/button";
-import { getErrorMessage } from "~/utils/error-message";
 import { goBack } from "~/utils/navigation";
 
 type Props = {

@@ -5,6 +5,7 @@ import { Share } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 import type { RequestDetail } from "~/api/request";
 import { MenuRow, type MenuRowProps } from "~/components/item/menu-row";
+import { openLink } from "~/components/open-link";
 import { useDevice } from "~/device/context";
 import { useIsOffline } from "~/hooks/offline";
 import { useRole } from "~/hooks/role";
@@ -17,7 +18,6 @@ import {
 	ShareIcon,
 } from "~/primitives/icons";
 import { showErrorToast, showSuccessToast } from "~/primitives/toast";
-import { openLink } from "~/utils/open-link";
 
 /** The audio, the caption and the license that acceptance unlocks. */
 export function DealResources({ request }: { request: RequestDetail }) {

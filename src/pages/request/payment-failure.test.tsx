@@ -1,4 +1,4 @@
-import { screen } from "@testing-library/react-native";
+import { fireEvent, screen } from "@testing-library/react-native";
 import { createDeal } from "~test/factories/request";
 import {
 	createOwner,
@@ -79,4 +79,16 @@ it("tells the influencer about the failure, and nothing about the card", async (
 
 	expect(await screen.findByText(/payment didn't go through/)).toBeVisible();
 	expect(screen.queryByText(/card/i)).toBeNull();
+});
+
+it("sends one retry for two taps in the same frame", async () => {
+	const { owner, request } = await createDeal({ status: "payment_failed" });
+	const { network } = await renderRequest(owner, request);
+	const button = await findButton("Retry · pay $88.00");
+
+	fireEvent.press(button);
+	fireEvent.press(button);
+
+	await screen.findByText("The payment didn't go through.");
+	expect(network.countRequests("POST /requests/:id/retry-payment")).toBe(1);
 });

@@ -3,6 +3,7 @@ import { useMutation } from "@tanstack/react-query";
 import { router, useLocalSearchParams } from "expo-router";
 import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
+import { getErrorMessage } from "~/api/error-message";
 import { requestResetCode, resetPassword } from "~/api/password-reset";
 import { FormIntroduction } from "~/components/form/form-introduction";
 import { FormScreen } from "~/components/form/form-screen";
@@ -11,7 +12,6 @@ import { getNewPasswordHint } from "~/components/form/password-schemas";
 import { useFormSubmission } from "~/components/form/use-form-submission";
 import { WriteButton } from "~/components/write-button";
 import { showErrorToast, showSuccessToast } from "~/primitives/toast";
-import { getErrorMessage } from "~/utils/error-message";
 import { extractDigits, resetPasswordSchema } from "./schema";
 
 export function ResetPasswordPage() {

@@ -11,22 +11,14 @@ import {
 } from "~/components/request/offer-amount";
 import { OverBudgetWarning } from "~/components/request/over-budget-warning";
 import { RequestForm } from "~/components/request/request-form";
-import { RequestFormPlaceholder } from "~/components/request/request-form-placeholder";
-import { useRouteRequest } from "~/components/request/use-route-request";
+import { RequestFormLoader } from "~/components/request/request-form-loader";
 import { formatMoney } from "~/utils/format-number";
 
 export function ReviseOfferPage() {
 	const { t } = useTranslation();
-	const { query, request } = useRouteRequest();
-	if (!request) {
-		return (
-			<RequestFormPlaceholder
-				title={t("requests.revise.title")}
-				query={query}
-			/>
-		);
-	}
-	return <ReviseForm request={request} />;
+	return (
+		<RequestFormLoader title={t("requests.revise.title")} form={ReviseForm} />
+	);
 }
 
 function ReviseForm({ request }: { request: PromotionRequest }) {

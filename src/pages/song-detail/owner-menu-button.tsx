@@ -3,6 +3,7 @@ import { router } from "expo-router";
 import { useSetAtom } from "jotai";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native-unistyles";
+import { getErrorMessage } from "~/api/error-message";
 import { deleteSong, getSongQuery, type Song, updateSong } from "~/api/song";
 import type { MenuRowProps } from "~/components/item/menu-row";
 import { useConfirmation } from "~/components/sheet/use-confirmation";
@@ -19,7 +20,6 @@ import {
 } from "~/primitives/icons";
 import { showErrorToast, showSuccessToast } from "~/primitives/toast";
 import { unloadSongAtom } from "~/state/player";
-import { getErrorMessage } from "~/utils/error-message";
 import { goBack } from "~/utils/navigation";
 
 function disableItem(item: MenuRowProps, reason: string | undefined) {

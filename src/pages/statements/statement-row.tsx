@@ -1,13 +1,13 @@
 import { useMutation } from "@tanstack/react-query";
 import { openURL } from "expo-linking";
 import { useTranslation } from "react-i18next";
+import { getErrorMessage } from "~/api/error-message";
 import { createStatementUrl } from "~/api/statement";
 import { IconTile } from "~/components/item/icon-tile";
 import { ListRow } from "~/components/item/list-row";
 import { WriteButton } from "~/components/write-button";
 import { DocumentIcon, DownloadIcon } from "~/primitives/icons";
 import { showErrorToast } from "~/primitives/toast";
-import { getErrorMessage } from "~/utils/error-message";
 
 type Props = { year: number; isCurrentYear: boolean };
 

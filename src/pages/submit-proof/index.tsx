@@ -7,8 +7,7 @@ import { FormTextField } from "~/components/form/form-text-field";
 import { BudgetShortfallNotice } from "~/components/request/budget-shortfall-notice";
 import { DeclineReason } from "~/components/request/decline-reason";
 import { RequestForm } from "~/components/request/request-form";
-import { RequestFormPlaceholder } from "~/components/request/request-form-placeholder";
-import { useRouteRequest } from "~/components/request/use-route-request";
+import { RequestFormLoader } from "~/components/request/request-form-loader";
 import { Text } from "~/primitives/text";
 import { cleanText } from "~/utils/input/text";
 import { LinkFields } from "./link-fields";
@@ -16,13 +15,9 @@ import { getFilledLinks, proofLimits, proofSchema } from "./schema";
 
 export function SubmitProofPage() {
 	const { t } = useTranslation();
-	const { query, request } = useRouteRequest();
-	if (!request) {
-		return (
-			<RequestFormPlaceholder title={t("requests.proof.title")} query={query} />
-		);
-	}
-	return <ProofForm request={request} />;
+	return (
+		<RequestFormLoader title={t("requests.proof.title")} form={ProofForm} />
+	);
 }
 
 function ProofForm({ request }: { request: PromotionRequest }) {

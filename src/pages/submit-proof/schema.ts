@@ -1,8 +1,8 @@
 import { t } from "i18next";
 import { array, type InferType, object, string, ValidationError } from "yup";
+import { getFieldErrorMessage } from "~/api/error-message";
 import { limits } from "~/api/generated/limits";
 import { createTextSchema } from "~/components/form/schemas";
-import { getFieldErrorMessage } from "~/utils/error-message";
 import { parseLink } from "~/utils/input/link";
 import { cleanText } from "~/utils/input/text";
 

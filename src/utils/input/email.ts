@@ -6,8 +6,8 @@ type EmailError = "required" | "email_invalid";
 
 const LOCAL_PART_ATOM = /^[\w!#$%&'*+/=?^`{|}~\u00a1-\uffff-]+$/;
 // RFC 5321, section 4.5.3.1.
-const MAX_LOCAL_PART_LENGTH = 64;
-const MAX_ADDRESS_LENGTH = 254;
+const MAXIMUM_LOCAL_PART_LENGTH = 64;
+const MAXIMUM_ADDRESS_LENGTH = 254;
 
 /** Parses an address, also as `mailto:…` or `Name <…>`, into lower case. */
 export function parseEmail(text: string): ParseResult<string, EmailError> {
@@ -20,8 +20,8 @@ export function parseEmail(text: string): ParseResult<string, EmailError> {
 	}
 	const [, localPart = "", domain = ""] = /^(.+)@(.+)$/.exec(address) ?? [];
 	const isValid =
-		address.length <= MAX_ADDRESS_LENGTH &&
-		localPart.length <= MAX_LOCAL_PART_LENGTH &&
+		address.length <= MAXIMUM_ADDRESS_LENGTH &&
+		localPart.length <= MAXIMUM_LOCAL_PART_LENGTH &&
 		localPart.split(".").every((atom) => LOCAL_PART_ATOM.test(atom)) &&
 		isHostname(domain);
 	return isValid ? { value: address } : { error: "email_invalid" };

@@ -10,8 +10,8 @@ type MobileError =
 	| "mobile_too_long";
 
 // E.164, with the marketplace's lower bound.
-const MIN_DIGIT_COUNT = 8;
-const MAX_DIGIT_COUNT = 15;
+const MINIMUM_DIGIT_COUNT = 8;
+const MAXIMUM_DIGIT_COUNT = 15;
 
 /** Parses an international phone number into E.164. */
 export function parseMobile(text: string): ParseResult<string, MobileError> {
@@ -32,10 +32,10 @@ export function parseMobile(text: string): ParseResult<string, MobileError> {
 	const number =
 		parsePhoneNumberFromString(compactNumber)?.number ?? compactNumber;
 	const digitCount = number.length - 1;
-	if (digitCount < MIN_DIGIT_COUNT) {
+	if (digitCount < MINIMUM_DIGIT_COUNT) {
 		return { error: "mobile_too_short" };
 	}
-	return digitCount > MAX_DIGIT_COUNT
+	return digitCount > MAXIMUM_DIGIT_COUNT
 		? { error: "mobile_too_long" }
 		: { value: number };
 }

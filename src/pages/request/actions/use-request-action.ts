@@ -6,6 +6,7 @@ import {
 import { addDays } from "date-fns/addDays";
 import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
+import { getErrorMessage } from "~/api/error-message";
 import {
 	commitRequestWrite,
 	getRequestQuery,
@@ -19,7 +20,6 @@ import { useMenu } from "~/components/sheet/use-menu";
 import { useDevice } from "~/device/context";
 import { CalendarIcon } from "~/primitives/icons";
 import { showErrorToast, showSuccessToast } from "~/primitives/toast";
-import { getErrorMessage } from "~/utils/error-message";
 import { formatDayCount } from "~/utils/format-deadline";
 import { formatWeekdayDate } from "~/utils/format-time";
 import {

@@ -1,8 +1,8 @@
 import { t } from "i18next";
 import type { Notification } from "~/api/notification";
 import type { Session } from "~/state/session";
+import { formatMoney } from "~/utils/format-number";
 import { english } from "../../translations";
-import { formatMoney } from "./format-number";
 
 /** An event that both parties are told of reads differently to the owner. */
 function hasOwnerWording(

@@ -1,6 +1,6 @@
 import { t } from "i18next";
-import { ApiError } from "~/api/error";
 import { english } from "../../translations";
+import { ApiError } from "./error";
 
 function isKeyOf<Texts extends object>(
 	texts: Texts,
