@@ -20,7 +20,8 @@ export const LONG_TITLE =
 export async function switchTheme(page: Page, colorScheme: ColorScheme) {
 	// useUnistyles subscribes in an effect, so a view that has just mounted would miss the change.
 	await page.evaluate(
-		() => new Promise((resolve) => requestIdleCallback(resolve)),
+		() =>
+			new Promise((resolve) => requestIdleCallback(resolve, { timeout: 1000 })),
 	);
 	await page.emulateMedia({ colorScheme });
 }

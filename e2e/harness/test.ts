@@ -14,6 +14,8 @@ type AppOptions = {
 	user?: TestUser;
 	location?: string;
 	colorScheme?: ColorScheme;
+	/** For the capture of the crash screen, whose error React logs. */
+	expectsConsoleError?: boolean;
 };
 
 type Fixtures = {
@@ -46,7 +48,12 @@ export const test = baseTest.extend<Fixtures>({
 		const pageErrors: string[] = [];
 
 		await provideFixture(
-			async ({ user, location = "/", colorScheme = "dark" } = {}) => {
+			async ({
+				user,
+				location = "/",
+				colorScheme = "dark",
+				expectsConsoleError = false,
+			} = {}) => {
 				const context = await browser.newContext({
 					baseURL: process.env.TEST_WEB_URL,
 					colorScheme,
@@ -62,6 +69,7 @@ export const test = baseTest.extend<Fixtures>({
 				page.on("console", (message) => {
 					if (
 						message.type() === "error" &&
+						!expectsConsoleError &&
 						!NETWORK_LOG_PATTERN.test(message.text())
 					) {
 						pageErrors.push(message.text());

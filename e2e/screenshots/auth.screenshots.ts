@@ -1,5 +1,5 @@
 import { createOwner, TEST_PASSWORD } from "~test/factories/user";
-import { queryDatabase } from "~test/server/environment";
+import { getServerUrl, queryDatabase } from "~test/server/environment";
 import { failRoute, hangRoute } from "../harness/routes";
 import {
 	captureNarrowScreen,
@@ -39,6 +39,7 @@ test("Sign up", async ({ openApp }) => {
 	await page.getByLabel("Password", { exact: true }).fill(TEST_PASSWORD);
 	await page.getByLabel("Confirm password").fill(TEST_PASSWORD);
 	await page.getByRole("checkbox").click();
+	await page.mouse.wheel(0, -1000);
 	await captureScreen(page, "sign-up");
 
 	await page.getByRole("button", { name: "Back" }).click();
@@ -119,4 +120,22 @@ test("Unknown link", async ({ openApp }) => {
 	await expect(page.getByText("This is no longer here")).toBeVisible();
 	await captureScreen(page, "not-found");
 	await captureNarrowScreen(page, "not-found");
+});
+
+test("Crash", async ({ openApp }) => {
+	const page = await openApp({
+		location: "/sign-up",
+		expectsConsoleError: true,
+	});
+	// A document without its fields makes the page throw while it renders.
+	await page.route(`${getServerUrl()}/legal/terms`, (route) =>
+		route.fulfill({
+			headers: { "Access-Control-Allow-Origin": "*" },
+			json: {},
+		}),
+	);
+	await page.getByRole("link", { name: "Read the Terms" }).click();
+	await expect(page.getByText(/hit a problem on this screen/)).toBeVisible();
+	await captureScreen(page, "crash");
+	await captureNarrowScreen(page, "crash");
 });
