@@ -44,6 +44,7 @@ export { default as PauseIcon } from "iconsax-react-nativejs/dist/esm/Pause";
 export { default as PeopleIcon } from "iconsax-react-nativejs/dist/esm/Profile2User";
 export { default as RetryIcon } from "iconsax-react-nativejs/dist/esm/Refresh2";
 export { default as SearchIcon } from "iconsax-react-nativejs/dist/esm/SearchNormal1";
+export { default as NoResultsIcon } from "iconsax-react-nativejs/dist/esm/SearchStatus1";
 export { default as SendIcon } from "iconsax-react-nativejs/dist/esm/Send2";
 export { default as PrivacyIcon } from "iconsax-react-nativejs/dist/esm/ShieldTick";
 export { default as MailIcon } from "iconsax-react-nativejs/dist/esm/Sms";

@@ -2,7 +2,7 @@ import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import Toast, { type ToastConfig } from "react-native-toast-message";
 import { StyleSheet } from "react-native-unistyles";
-import { spacing } from "~/theme/themes";
+import { sizes } from "~/theme/themes";
 import { announceMessage } from "./announcement";
 import { playErrorHaptic, playSuccessHaptic } from "./haptics";
 import { Icon, type IconSource } from "./icon";
@@ -42,7 +42,8 @@ const toastConfig: ToastConfig = {
 
 export function ToastHost() {
 	const insets = useSafeAreaInsets();
-	return <Toast config={toastConfig} topOffset={insets.top + spacing.sm} />;
+	// Under the header, so that a toast never covers Back.
+	return <Toast config={toastConfig} topOffset={insets.top + sizes.header} />;
 }
 
 const styles = StyleSheet.create((theme) => ({

@@ -1,8 +1,21 @@
 const CHANNEL_OFFSETS = [1, 3, 5];
 const LUMINANCE_STEP = 0.02;
+const GRAY_MAXIMUM_CHROMA = 24;
+const VIVID_CHANNEL_RANGE = { minimum: 32, span: 208 };
 
 function parseChannel(color: string, offset: number): number {
 	return Number.parseInt(color.slice(offset, offset + 2), 16);
+}
+
+function parseChannels(color: string): number[] {
+	return CHANNEL_OFFSETS.map((offset) => parseChannel(color, offset));
+}
+
+function formatColor(channels: number[]): string {
+	const digits = channels.map((channel) =>
+		Math.round(channel).toString(16).padStart(2, "0"),
+	);
+	return `#${digits.join("")}`;
 }
 
 function linearizeChannel(channel: number): number {
@@ -16,13 +29,13 @@ export function blendColors(
 	background: string,
 	opacity: number,
 ): string {
-	const channels = CHANNEL_OFFSETS.map((offset) => {
-		const channel =
-			parseChannel(color, offset) * opacity +
-			parseChannel(background, offset) * (1 - opacity);
-		return Math.round(channel).toString(16).padStart(2, "0");
-	});
-	return `#${channels.join("")}`;
+	return formatColor(
+		CHANNEL_OFFSETS.map(
+			(offset) =>
+				parseChannel(color, offset) * opacity +
+				parseChannel(background, offset) * (1 - opacity),
+		),
+	);
 }
 
 /** Returns the WCAG relative luminance of a `#rrggbb` colour. */
@@ -36,8 +49,22 @@ export function getLuminance(color: string): number {
 
 /** Returns 0 for a gray, up to 255 for a pure hue. */
 export function getChroma(color: string): number {
-	const channels = CHANNEL_OFFSETS.map((offset) => parseChannel(color, offset));
+	const channels = parseChannels(color);
 	return Math.max(...channels) - Math.min(...channels);
+}
+
+/** Keeps the hue of a pale or dark `color` and makes it vivid. A gray stays gray. */
+export function saturateColor(color: string): string {
+	const chroma = getChroma(color);
+	if (chroma <= GRAY_MAXIMUM_CHROMA) return color;
+	const channels = parseChannels(color);
+	const lowestChannel = Math.min(...channels);
+	const { minimum, span } = VIVID_CHANNEL_RANGE;
+	return formatColor(
+		channels.map(
+			(channel) => minimum + ((channel - lowestChannel) / chroma) * span,
+		),
+	);
 }
 
 /** Darkens or lightens `color` until its luminance is within the range. */

@@ -13,6 +13,11 @@ const generatedPalettes: Palette[] = [
 	["#933553", "#f26b8a", "#3b2a7a"],
 	["#2b5cad", "#6aa9ff", "#2a1f66"],
 	["#2f6b43", "#9bd35a", "#14454a"],
+	["#a3392b", "#f2763a", "#5b3491"],
+	["#7a2f8f", "#d66bf2", "#2b5cad"],
+	["#3f4a9c", "#7c8cff", "#933553"],
+	["#7a5c12", "#f2c53a", "#2f6b43"],
+	["#136b5c", "#3ad6b0", "#2b5cad"],
 ];
 
 /** Returns the same palette for the same `seed`, such as a record's ID. */

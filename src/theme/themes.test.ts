@@ -1,5 +1,10 @@
 import fc from "fast-check";
-import { blendColors, clampLuminance, getLuminance } from "./color-math";
+import {
+	blendColors,
+	clampLuminance,
+	getLuminance,
+	saturateColor,
+} from "./color-math";
 import { generatePalette } from "./palettes";
 import { darkTheme, fixedColors, lightTheme, type Tone } from "./themes";
 
@@ -59,7 +64,7 @@ it("gives inverseText a value that is not the other theme's text", () => {
 	expect(lightTheme.colors.inverseText).not.toBe(darkTheme.colors.text);
 });
 
-it.each([..."abcdef"])(
+it.each([..."abcdefghijk"])(
 	"keeps initials at 4.5:1 on the palette of seed %s",
 	(seed) => {
 		const [fill] = generatePalette(seed);
@@ -69,3 +74,11 @@ it.each([..."abcdef"])(
 		);
 	},
 );
+
+it.each([
+	["#2a0a40", "#9b20f0"],
+	["#f5c0c0", "#f02020"],
+	["#80848a", "#80848a"],
+])("saturates %s to %s", (color, expected) => {
+	expect(saturateColor(color)).toBe(expected);
+});

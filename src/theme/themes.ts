@@ -40,7 +40,13 @@ export const typography = {
 };
 
 export const spacing = { xs: 4, sm: 8, md: 16, lg: 24, xl: 32 };
-export const sizes = { touchTarget: 44, control: 48, row: 72, thumbnail: 56 };
+export const sizes = {
+	touchTarget: 44,
+	header: 56,
+	control: 48,
+	row: 72,
+	thumbnail: 56,
+};
 export const durations = { fade: 200, gradient: 300 };
 
 /** Colours that lie on artwork or on a saturated fill, and so suit both themes. */
@@ -108,7 +114,7 @@ export const lightTheme: Theme = {
 	colors: {
 		...fixedColors,
 		background: LIGHT_BACKGROUND,
-		raised: "#fbfaf9",
+		raised: LIGHT_BACKGROUND,
 		text: INK,
 		secondaryText: "rgba(30, 27, 26, 0.72)",
 		inverseText: "#fffdfb",

@@ -11,7 +11,6 @@ import { Screen, type ScreenProps } from "~/components/screen/screen";
 import { useScreenLayout } from "~/components/screen/screen-context";
 import { useContentPadding } from "~/components/screen/use-content-padding";
 import { WriteButton } from "~/components/write-button";
-import { spacing } from "~/theme/themes";
 import { IsFormLockedContext } from "./form-context";
 import type { FormSubmission } from "./use-form-submission";
 
@@ -19,6 +18,7 @@ import type { FormSubmission } from "./use-form-submission";
 const FOCUSED_FIELD_CLEARANCE = 48;
 /** Above this text size, the footer's note and the keyboard would cover the focused field. */
 const NOTE_MAXIMUM_FONT_SCALE = 1.3;
+const FIELD_GAP = 12;
 
 type Props = Omit<ScreenProps, "footer"> & {
 	submission: FormSubmission;
@@ -90,7 +90,7 @@ function FormBody({
 			contentContainerStyle={padding}
 		>
 			<View
-				style={{ gap: spacing.md, pointerEvents: isLocked ? "none" : "auto" }}
+				style={{ gap: FIELD_GAP, pointerEvents: isLocked ? "none" : "auto" }}
 			>
 				<IsFormLockedContext value={isLocked}>{children}</IsFormLockedContext>
 			</View>

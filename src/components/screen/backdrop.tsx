@@ -3,7 +3,7 @@ import { View } from "react-native";
 import Animated, { FadeIn } from "react-native-reanimated";
 import Svg, { Defs, RadialGradient, Rect, Stop } from "react-native-svg";
 import { StyleSheet, useUnistyles } from "react-native-unistyles";
-import { clampLuminance } from "~/theme/color-math";
+import { clampLuminance, saturateColor } from "~/theme/color-math";
 import { durations } from "~/theme/themes";
 
 type Props = { first: string; second: string; third: string };
@@ -17,12 +17,12 @@ export const Backdrop = memo(function Backdrop({
 	const { backdrop } = useUnistyles().theme;
 	const idPrefix = useId();
 	const gradients = [
-		{ id: `${idPrefix}c`, color: third, x: 0.3, y: 1.4, radius: 1.15 },
+		{ id: `${idPrefix}c`, color: third, x: 0.3, y: 1.6, radius: 1.25 },
 		{ id: `${idPrefix}b`, color: second, x: 1.1, y: 0.1, radius: 0.95 },
 		{ id: `${idPrefix}a`, color: first, x: -0.05, y: -0.05, radius: 0.8 },
 	].map((gradient) => ({
 		...gradient,
-		color: clampLuminance(gradient.color, backdrop.luminance),
+		color: clampLuminance(saturateColor(gradient.color), backdrop.luminance),
 	}));
 
 	return (

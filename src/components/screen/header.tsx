@@ -7,8 +7,6 @@ import { BackIcon } from "~/primitives/icons";
 import { Text } from "~/primitives/text";
 import { goBack } from "~/utils/navigation";
 
-export const HEADER_HEIGHT = 56;
-
 export type HeaderProps = {
 	title?: string;
 	/** A tab's first screen has a large title and no Back button. */
@@ -55,7 +53,7 @@ export function Header({
 
 const styles = StyleSheet.create((theme) => ({
 	header: {
-		minHeight: HEADER_HEIGHT,
+		minHeight: theme.sizes.header,
 		flexDirection: "row",
 		alignItems: "center",
 		gap: theme.spacing.sm,

@@ -16,8 +16,9 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { StyleSheet } from "react-native-unistyles";
 import { BarBlur } from "~/primitives/bar-blur";
 import type { Palette } from "~/theme/palettes";
+import { sizes } from "~/theme/themes";
 import { Backdrop } from "./backdrop";
-import { HEADER_HEIGHT, Header, type HeaderProps } from "./header";
+import { Header, type HeaderProps } from "./header";
 import { OfflineBanner } from "./offline-banner";
 import {
 	focusedBlurTargetAtom,
@@ -49,7 +50,7 @@ export function Screen({
 }: ScreenProps) {
 	const insets = useSafeAreaInsets();
 	const tabBarHeight = useContext(BottomTabBarHeightContext);
-	const [topInset, setTopInset] = useState(insets.top + HEADER_HEIGHT);
+	const [topInset, setTopInset] = useState(insets.top + sizes.header);
 	const [footerHeight, setFooterHeight] = useState(0);
 	const [isScrolled, setIsScrolled] = useState(false);
 	const bodyRef = useRef<View>(null);

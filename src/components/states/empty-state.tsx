@@ -75,6 +75,6 @@ const styles = StyleSheet.create((theme) => ({
 		justifyContent: "center",
 		backgroundColor: theme.colors.text,
 	},
-	message: { maxWidth: 300 },
+	message: { maxWidth: 332 },
 	action: { maxWidth: "100%", marginTop: theme.spacing.md },
 }));

@@ -1,6 +1,6 @@
 import { useTranslation } from "react-i18next";
 import { Button } from "~/primitives/button";
-import { SearchIcon } from "~/primitives/icons";
+import { NoResultsIcon } from "~/primitives/icons";
 import { EmptyState } from "./empty-state";
 
 type Props = { search: string; onClear: () => void };
@@ -9,7 +9,7 @@ export function NoResults({ search, onClear }: Props) {
 	const { t } = useTranslation();
 	return (
 		<EmptyState
-			icon={SearchIcon}
+			icon={NoResultsIcon}
 			title={t("common.noResults.title", { search })}
 			message={t("common.noResults.message")}
 			action={

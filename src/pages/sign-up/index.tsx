@@ -65,7 +65,7 @@ export function SignUpPage() {
 				control={control}
 				name="mobile"
 				label={t("auth.signUp.mobile")}
-				hint={t("auth.signUp.mobileHint")}
+				placeholder={t("auth.signUp.mobilePlaceholder")}
 				inputMode="tel"
 				autoComplete="tel"
 			/>
