@@ -17,7 +17,9 @@ it("shows only the conversation whose name matches the search", async () => {
 
 	await actor.type(screen.getByRole("searchbox"), "oko");
 
-	await waitFor(() => expect(screen.queryByText("Mara Voss")).toBeNull());
+	await waitFor(() =>
+		expect(screen.queryByText("Mara Voss")).not.toBeOnTheScreen(),
+	);
 	expect(await screen.findByText("Tunde Okoro")).toBeOnTheScreen();
 	expect(screen.queryByText("Mara Voss")).toBeNull();
 });

@@ -60,7 +60,9 @@ it("filters by genre", async () => {
 
 	await app.actor.press(screen.getByRole("radio", { name: "Jazz" }));
 
-	await waitFor(() => expect(screen.queryByText("Gravel Road")).toBeNull());
+	await waitFor(() =>
+		expect(screen.queryByText("Gravel Road")).not.toBeOnTheScreen(),
+	);
 	expect(await findTile("Brass Rain")).toBeOnTheScreen();
 });
 

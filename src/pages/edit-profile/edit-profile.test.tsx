@@ -228,5 +228,7 @@ it("clears the handle's error when a valid one fills in the link", async () => {
 
 	fillLastField("Handle", "tess");
 
-	await waitFor(() => expect(screen.queryByRole("alert")).toBeNull());
+	await waitFor(() =>
+		expect(screen.queryByRole("alert")).not.toBeOnTheScreen(),
+	);
 });

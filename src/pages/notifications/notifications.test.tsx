@@ -108,7 +108,9 @@ it("hides the alerts notice once permission is granted", async () => {
 
 	await pressButtons("Turn on alerts");
 
-	await waitFor(() => expect(screen.queryByText("Alerts are off")).toBeNull());
+	await waitFor(() =>
+		expect(screen.queryByText("Alerts are off")).not.toBeOnTheScreen(),
+	);
 });
 
 it("lists events and offers Settings when permission is denied", async () => {
