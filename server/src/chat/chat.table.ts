@@ -12,8 +12,6 @@ import {
 import { idColumn, timeColumn } from "../database/columns";
 import { users } from "../user/user.table";
 
-export const MESSAGE_CLIENT_ID_INDEX = "messages_client_id_index";
-
 export const conversations = pgTable(
 	"conversations",
 	{
@@ -89,7 +87,7 @@ export const messages = pgTable(
 	},
 	(table) => [
 		primaryKey({ columns: [table.conversationId, table.sequence] }),
-		uniqueIndex(MESSAGE_CLIENT_ID_INDEX).on(table.senderId, table.clientId),
+		uniqueIndex("messages_client_id_index").on(table.senderId, table.clientId),
 		// With the users in the index, a search reads only the searcher's messages.
 		// Every search also reads the whole pending list, so that is kept short.
 		index("messages_search_index")

@@ -118,6 +118,17 @@ it("acknowledges a resend although the recipient is now suspended", async () => 
 	expect((await socket.waitForEvent("message.ack")).message.sequence).toBe(1);
 });
 
+it("acknowledges a resend although the sender has reached the rate limit", async () => {
+	const limitedApp = await setupApp({ RATE_LIMIT_MULTIPLIER: "0.001" });
+	onTestFinished(() => limitedApp.close());
+	const { conversationId, owner } = await createChat(limitedApp);
+	const message = { clientId: "1", conversationId, text: "Hi" };
+	const service = limitedApp.get(MessageService);
+	const stored = await service.sendMessage(owner.id, message);
+
+	expect(await service.sendMessage(owner.id, message)).toEqual(stored);
+});
+
 describe("message.error", () => {
 	it.each([
 		["required", { text: " \u200b" }],

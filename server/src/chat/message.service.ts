@@ -2,7 +2,6 @@ import { Injectable } from "@nestjs/common";
 import { and, desc, eq, gt, lt, sql } from "drizzle-orm";
 import { Clock } from "../clock/clock";
 import { Database } from "../database/database";
-import { getViolatedConstraint } from "../database/database-errors";
 import {
 	FieldErrorsException,
 	RecordNotFoundException,
@@ -13,11 +12,7 @@ import { RateLimitService } from "../rate-limit/rate-limit.service";
 import { publishEvent } from "../realtime/bus-event";
 import { users } from "../user/user.table";
 import { SendRefusedException } from "./chat.exceptions";
-import {
-	conversationMembers,
-	MESSAGE_CLIENT_ID_INDEX,
-	messages,
-} from "./chat.table";
+import { conversationMembers, messages } from "./chat.table";
 import { getSendRefusal, isUserMember } from "./conversation.queries";
 import { insertMessage, selectMessages } from "./message.queries";
 import type { MessageQuery } from "./models/chat-query.dto";
@@ -110,10 +105,12 @@ export class MessageService {
 		originId?: string,
 	): Promise<MessageResponse> {
 		const member = await this.getMember(userId, dto.conversationId);
-		// A stored message is acknowledged even if a new one would now be refused.
-		const message =
-			(await this.findStoredMessage(userId, dto)) ??
-			(await this.storeMessage(userId, dto, member));
+		// A resend fails on its clientId, or on a refusal that has arisen since. It
+		// is acknowledged either way, and a new message is spared the lookup.
+		const message = await this.storeMessage(userId, dto, member).catch(
+			async (error) =>
+				(await this.findStoredMessage(userId, dto)) ?? Promise.reject(error),
+		);
 		// NOTIFY serializes commits, so it follows the insert's commit. If the
 		// instance stops in between, the sender gets no ack and its resend publishes.
 		if (message.state === "sent") {
@@ -155,23 +152,12 @@ export class MessageService {
 			throw new SendRefusedException(member.sendRefusal, member.participantId);
 		}
 		await this.rateLimitService.consumeLimit("message", userId);
-		try {
-			const [message] = await this.insertQuery.execute({
-				...dto,
-				senderId: userId,
-				recipientId: member.participantId,
-				sentAt: this.clock.now().toISOString(),
-			});
-			return message;
-		} catch (error) {
-			// A resend on a new connection can race the original on the old one.
-			const message =
-				getViolatedConstraint(error) === MESSAGE_CLIENT_ID_INDEX &&
-				(await this.findStoredMessage(userId, dto));
-			if (!message) {
-				throw error;
-			}
-			return message;
-		}
+		const [message] = await this.insertQuery.execute({
+			...dto,
+			senderId: userId,
+			recipientId: member.participantId,
+			sentAt: this.clock.now().toISOString(),
+		});
+		return message;
 	}
 }
