@@ -21,6 +21,9 @@ export function getLoggerOptions(level: string): Options<Request, Response> {
 		level,
 		quietReqLogger: true,
 		quietResLogger: true,
+		// The default would serialize each request's headers, only to drop them.
+		wrapSerializers: false,
+		serializers: { req: () => undefined },
 		customAttributeKeys: { reqId: "requestId" },
 		genReqId: (_request, response) => {
 			const requestId = randomUUID();
