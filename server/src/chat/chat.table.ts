@@ -60,6 +60,11 @@ export const conversationMembers = pgTable(
 			table.lastMessageAt,
 			table.conversationId,
 		),
+		// For a search by name, which finds the participant first.
+		index("conversation_members_participant_index").on(
+			table.userId,
+			table.participantId,
+		),
 		index("conversation_members_unread_index")
 			.on(table.userId, table.unreadCount)
 			.where(sql`${table.unreadCount} > 0`),

@@ -1,0 +1,1 @@
+CREATE INDEX "conversation_members_participant_index" ON "conversation_members" USING btree ("user_id","participant_id");
