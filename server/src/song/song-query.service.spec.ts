@@ -8,7 +8,7 @@ import {
 } from "../../test/factories/user.factory";
 import { listPagedIds } from "../../test/list-paged-ids";
 import { setupApp, type TestApp } from "../../test/setup-app";
-import { SEARCH_WINDOW_SIZE } from "./song-search.queries";
+import { SEARCH_WINDOW_SIZE } from "./song-query.service";
 
 let app: TestApp;
 let influencer: TestUser;
@@ -21,6 +21,20 @@ afterAll(() => app.close());
 
 function browseSongIds(query: object = {}) {
 	return listPagedIds(app, influencer, "/songs", query);
+}
+
+/** Adds enough songs to push the existing ones out of the scanned window. */
+async function fillSearchWindow(ownerId: string) {
+	await app.query(
+		`WITH audio AS (
+			INSERT INTO media (user_id, kind, extension, created_at)
+			SELECT $1, 'audio', 'mp3', $2 FROM generate_series(1, $3) RETURNING id
+		)
+		INSERT INTO songs (owner_id, title, artist, genre, audio_id, audio_extension, duration_sec,
+			content_requirements, currency, budget_cents, active, created_at)
+		SELECT $1, 'A', 'B', 'pop', id, 'mp3', 1, '{}', 'USD', 100, true, $2 FROM audio`,
+		[ownerId, app.clock.now(), SEARCH_WINDOW_SIZE],
+	);
 }
 
 describe("Browse", () => {
@@ -108,18 +122,25 @@ describe("search", () => {
 		expect(await browseSongIds({ search: "京東" })).toEqual([]);
 	});
 
+	it("fills a page from beyond the window for a frequent term", async () => {
+		const oldest = await createSong(app, { title: "Ember" });
+		const older = await createSong(app, { title: "Ember" });
+		await fillSearchWindow(older.owner.id);
+		const newest = await createSong(app, { title: "Ember" });
+
+		const { body } = await app
+			.request(influencer)
+			.get("/songs?search=ember&limit=2");
+
+		expect(body.items).toMatchObject([{ id: newest.id }, { id: older.id }]);
+		expect(
+			await browseSongIds({ search: "ember", cursor: body.nextCursor }),
+		).toEqual([oldest.id]);
+	});
+
 	it("pages across songs inside and outside the scanned window", async () => {
 		const oldest = await createSong(app, { title: "Static Bloom" });
-		await app.query(
-			`WITH audio AS (
-				INSERT INTO media (user_id, kind, extension, created_at)
-				SELECT $1, 'audio', 'mp3', $2 FROM generate_series(1, $3) RETURNING id
-			)
-			INSERT INTO songs (owner_id, title, artist, genre, audio_id, audio_extension, duration_sec,
-				content_requirements, currency, budget_cents, active, created_at)
-			SELECT $1, 'A', 'B', 'pop', id, 'mp3', 1, '{}', 'USD', 100, true, $2 FROM audio`,
-			[oldest.owner.id, app.clock.now(), SEARCH_WINDOW_SIZE],
-		);
+		await fillSearchWindow(oldest.owner.id);
 		const newer = await createSong(app, { title: "Late Bloomer" });
 		const newest = await createSong(app, { title: "Bloom" });
 

@@ -24,6 +24,10 @@ import {
 } from "./song-search.queries";
 import { isSongReadableBy } from "./song-visibility";
 
+/** The number of newest songs that a search scans before it uses the index. */
+export const SEARCH_WINDOW_SIZE = 5000;
+const WIDE_WINDOW_SIZE = 30_000;
+
 type Viewer = { id: string; role: string };
 
 const IS_OWN = and(eq(songs.ownerId, VIEWER_ID), isNull(songs.deletedAt));
@@ -115,9 +119,23 @@ export class SongQueryService {
 		const genreCondition = parameters.genre && HAS_GENRE;
 		const { recentMatches, recentGenreMatches } = this.queries;
 		const scanQuery = genreCondition ? recentGenreMatches : recentMatches;
-		const recentRecords = await scanQuery.execute(parameters);
-		return recentRecords.length === parameters.rowLimit
-			? recentRecords
+		const { rowLimit } = parameters;
+		let records = await scanQuery.execute({
+			...parameters,
+			windowSize: SEARCH_WINDOW_SIZE,
+		});
+		// At this density the wide window should hold two pages, and the index
+		// would read thousands of matches.
+		const expectedCount =
+			(records.length * WIDE_WINDOW_SIZE) / SEARCH_WINDOW_SIZE;
+		if (records.length < rowLimit && expectedCount >= 2 * rowLimit) {
+			records = await scanQuery.execute({
+				...parameters,
+				windowSize: WIDE_WINDOW_SIZE,
+			});
+		}
+		return records.length === rowLimit
+			? records
 			: selectIndexedMatches(
 					this.database,
 					searchTerms,

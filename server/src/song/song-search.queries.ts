@@ -10,9 +10,6 @@ import {
 import { IS_LISTED, songs } from "./song.table";
 import { isSongOffered } from "./song-visibility";
 
-/** The number of newest songs that a search scans before it uses the index. */
-export const SEARCH_WINDOW_SIZE = 5000;
-
 const IS_IN_RANGE = and(IS_LISTED, IS_AFTER_CURSOR);
 
 function selectCandidates(database: Database, candidates: SQL) {
@@ -23,6 +20,7 @@ function selectCandidates(database: Database, candidates: SQL) {
 		.limit(ROW_LIMIT);
 }
 
+/** Scans as many of the newest songs as the placeholder `windowSize` says. */
 export function selectRecentMatches(database: Database, condition?: SQL) {
 	return selectCandidates(
 		database,
@@ -30,7 +28,7 @@ export function selectRecentMatches(database: Database, condition?: SQL) {
 			select id, created_at from (
 				select id, created_at, search_text from ${songs}
 				where ${and(IS_IN_RANGE, condition)}
-				order by created_at desc, id desc limit ${sql.raw(String(SEARCH_WINDOW_SIZE))}
+				order by created_at desc, id desc limit ${sql.placeholder("windowSize")}
 			) recent where ${containsTerms(sql`recent.search_text`)}`,
 	);
 }
