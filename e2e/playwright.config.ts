@@ -11,6 +11,7 @@ export default defineConfig({
 	projects: [
 		{ name: "flows", testMatch: "**/*.e2e.ts" },
 		{ name: "screenshots", testMatch: "**/*.screenshots.ts" },
+		{ name: "benchmark", testMatch: "**/*.benchmark.ts" },
 	],
 	globalSetup: "./harness/global-setup.ts",
 	outputDir: "./output/results",
