@@ -22,6 +22,7 @@ it.each([
 	["PAYOUT_COUNTRIES", "US,XX"],
 	["CURRENCY", "JPY"],
 	["CURRENCY", "dollar"],
+	["FEE_PERCENT", "100"],
 ])("refuses %s=%s", (name, value) => {
 	expect(() => loadSettings({ ...TEST_ENVIRONMENT, [name]: value })).toThrow(
 		name,

@@ -96,9 +96,10 @@ export class Settings {
 	@IsISO31661Alpha2({ each: true })
 	readonly payoutCountries: string[] = TRANSFER_COUNTRIES.split(" ");
 
+	/** Below 100, so that the largest offer with its fee fits the provider's maximum charge. */
 	@IsNumber({ maxDecimalPlaces: 2 })
 	@Min(0)
-	@Max(100)
+	@Max(99)
 	readonly feePercent: number = 10;
 
 	@IsInt()
