@@ -38,7 +38,7 @@ export function blendColors(
 	);
 }
 
-/** Returns the WCAG relative luminance of a `#rrggbb` colour. */
+/** Returns the WCAG relative luminance of a `#rrggbb` color. */
 export function getLuminance(color: string): number {
 	return (
 		0.2126 * linearizeChannel(parseChannel(color, 1)) +

@@ -2,10 +2,10 @@ import { getChroma } from "./color-math";
 
 export type Palette = readonly [string, string, string];
 
-/** Tints a screen that has no cover to take its colours from. */
+/** Tints a screen that has no cover to take its colors from. */
 export const brandPalette: Palette = ["#f2763a", "#c2255c", "#4c2a9b"];
 
-/** The first colour of each palette keeps 4.5:1 under white initials. */
+/** The first color of each palette keeps 4.5:1 under white initials. */
 const generatedPalettes: Palette[] = [
 	["#5b3491", "#c2255c", "#f2763a"],
 	["#1f6f7e", "#14b8a6", "#163a5f"],

@@ -15,7 +15,7 @@ const coverColors = fc
 	.integer({ min: 0, max: 0xffffff })
 	.map((value) => `#${value.toString(16).padStart(6, "0")}`);
 
-/** Flattens a theme colour, `#rrggbb` or `rgba(…)`, onto `background`. */
+/** Flattens a theme color, `#rrggbb` or `rgba(…)`, onto `background`. */
 function flattenColor(color: string, background: string): string {
 	if (color.startsWith("#")) return color;
 	const values = (color.match(/[\d.]+/g) ?? []).map(Number);
@@ -35,7 +35,7 @@ describe.each([
 	["dark", darkTheme],
 	["light", lightTheme],
 ])("%s theme", (_name, { colors, backdrop }) => {
-	it("keeps every text colour at 4.5:1 on a backdrop or card over any cover", () => {
+	it("keeps every text color at 4.5:1 on a backdrop or card over any cover", () => {
 		const textColors = [colors.secondaryText, ...Object.values(colors.tone)];
 		const property = fc.property(coverColors, (coverColor) => {
 			const tint = clampLuminance(coverColor, backdrop.luminance);

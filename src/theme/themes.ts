@@ -49,7 +49,7 @@ export const sizes = {
 };
 export const durations = { fade: 200, gradient: 300 };
 
-/** Colours that lie on artwork or on a saturated fill, and so suit both themes. */
+/** Colors that lie on artwork or on a saturated fill, and so suit both themes. */
 export const fixedColors = {
 	onArtwork: "#ffffff",
 	artworkScrim: "rgba(20, 18, 17, 0.72)",

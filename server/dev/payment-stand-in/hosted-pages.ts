@@ -30,7 +30,8 @@ export const PAYOUT_FORM: OutcomeForm<PayoutOutcome> = {
 
 export const CARD_FORM: OutcomeForm<CardOutcome> = {
 	title: "Add a card",
-	introduction: "Your card is charged only when a creator's post is approved.",
+	introduction:
+		"Your card is charged only when an influencer's post is approved.",
 	choices: {
 		active: { label: "Save test card", hint: "Visa •••• 4242" },
 		pending: { label: "Finish later", hint: "No card is saved." },

@@ -35,7 +35,7 @@ export function getPrivacyPolicy(settings: Settings): LegalDocumentResponse {
 				paragraphs: [
 					"Other users see your name, photo, bio, social accounts, statistics from your deals, and whether an owner's payment is set up. They never see your email address, mobile number or payment details. Any signed-in influencer can hear an active song and see its budget.",
 					"Offers, proof and messages are shared only with the other person. Messages are not end-to-end encrypted: our administrators can read them, and do so to handle a report or a dispute.",
-					"Anyone who is given a licence link sees the song, both names, the platforms and the date, without amounts or contact details.",
+					"Anyone who is given a license link sees the song, both names, the platforms and the date, without amounts or contact details.",
 					"Our payment provider receives your name, email address and the details of each payment. Our hosting and email providers process data on our behalf. We disclose data to authorities when the law requires it.",
 				],
 			},
@@ -55,7 +55,7 @@ export function getPrivacyPolicy(settings: Settings): LegalDocumentResponse {
 				heading: "Deleting your account",
 				paragraphs: [
 					`Delete your account in My Profile or at ${publicUrl}/delete-account. Open deals must end first. If your account is suspended, write to us instead.`,
-					"Deletion erases your name, contact details, profile, audio and images, your reports, and the proof links that you sent. Your name is removed from licences. The song title, amount and date of each deal stay in the other person's history under “Deleted user”. Reports that others made about you stay, without your name or contact details.",
+					"Deletion erases your name, contact details, profile, audio and images, your reports, and the proof links that you sent. Your name is removed from licenses. The song title, amount and date of each deal stay in the other person's history under “Deleted user”. Reports that others made about you stay, without your name or contact details.",
 					"Deletion also erases your conversations, and the notes and decline reasons on your deals, for both people and whoever wrote them. In the same way, you lose these when the other person deletes their account.",
 					"Copies in our backups go when those backups expire. The payment provider keeps its own records under its own policy.",
 				],

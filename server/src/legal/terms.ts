@@ -29,7 +29,7 @@ export function getTerms(settings: Settings): LegalDocumentResponse {
 				heading: "Songs and rights",
 				paragraphs: [
 					"By uploading a song you confirm that you control the rights to its recording, composition and cover, and may license them for use in posts. You keep those rights. You allow us to store the song and play it to influencers: any signed-in influencer can hear an active song in full, and one whose offer you accept can download it.",
-					"Accepting an offer gives that influencer a non-exclusive licence to use the song in their posts for the deal. Either of you can share the licence page, which names the song and both of you. The licence is void if the deal ends unpaid.",
+					"Accepting an offer gives that influencer a non-exclusive license to use the song in their posts for the deal. Either of you can share the license page, which names the song and both of you. The license is void if the deal ends unpaid.",
 					"Influencers may not use or pass on a song in any other way.",
 				],
 			},
@@ -75,7 +75,7 @@ export function getTerms(settings: Settings): LegalDocumentResponse {
 			{
 				heading: "Ending your account",
 				paragraphs: [
-					`You can delete your account in My Profile or at ${settings.publicUrl}/delete-account once you have no open deals. Licences for paid deals stay valid, and the other side keeps its payment history. Your conversations are deleted for both sides.`,
+					`You can delete your account in My Profile or at ${settings.publicUrl}/delete-account once you have no open deals. Licenses for paid deals stay valid, and the other side keeps its payment history. Your conversations are deleted for both sides.`,
 				],
 			},
 			{

@@ -7,11 +7,11 @@ import { licenses } from "./license.table";
 
 /** Copied onto each license, so an edit here changes no existing deal. */
 const LICENSE_TERMS = [
-	"The song owner allows the creator to use this recording, and the song in it, in the posts made for this deal on the platforms named here.",
+	"The song owner allows the influencer to use this recording, and the song in it, in the posts made for this deal on the platforms named here.",
 	"The permission is worldwide and not exclusive. The posts may stay online without a time limit, and may earn money on those platforms.",
-	"The creator may shorten the recording to fit a post, but may not release it on its own, sell it or pass this permission on.",
+	"The influencer may shorten the recording to fit a post, but may not release it on its own, sell it or pass this permission on.",
 	"The song owner has confirmed that they control the rights needed to give this permission, and keeps all of those rights.",
-	"This licence is void if the deal ends without the creator being paid.",
+	"This license is void if the deal ends without the influencer being paid.",
 ];
 
 export async function issueLicense(

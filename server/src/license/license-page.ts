@@ -17,17 +17,17 @@ const STATUS_TEXTS: Record<LicenseStatus, { label: string; summary: string }> =
 		provisional: {
 			label: "✓ Valid",
 			summary:
-				"The creator has permission to use this song. The deal is still under way.",
+				"The influencer has permission to use this song. The deal is still under way.",
 		},
 		final: {
 			label: "✓ Valid",
 			summary:
-				"The creator has permission to use this song. The deal is complete.",
+				"The influencer has permission to use this song. The deal is complete.",
 		},
 		void: {
 			label: "✕ Void",
 			summary:
-				"This deal ended unpaid, so the licence gives no permission to use the song.",
+				"This deal ended unpaid, so the license gives no permission to use the song.",
 		},
 	};
 
@@ -66,7 +66,7 @@ export function renderLicensePage(
 	const { label, summary } = STATUS_TEXTS[license.status];
 	const platformNames = license.platforms.map((name) => PLATFORM_NAMES[name]);
 	return renderPage({
-		title: "Song licence",
+		title: "Song license",
 		body: html`${STYLES}
 			<p class="muted">${summary}</p>
 			<section class="card license ${license.status}">
@@ -77,21 +77,21 @@ export function renderLicensePage(
 				</div></div>
 				<dl>
 					<div><dt>Song owner</dt><dd><bdi>${license.ownerName}</bdi></dd></div>
-					<div><dt>Creator</dt><dd><bdi>${license.influencerName}</bdi></dd></div>
+					<div><dt>Influencer</dt><dd><bdi>${license.influencerName}</bdi></dd></div>
 					<div><dt>Platforms</dt><dd>${listFormat.format(platformNames) || "Any platform"}</dd></div>
 					<div><dt>Issued</dt><dd>${dateFormat.format(license.issuedAt)}</dd></div>
-					<div class="reference"><dt>Licence number</dt><dd>${license.id}</dd></div>
+					<div class="reference"><dt>License number</dt><dd>${license.id}</dd></div>
 				</dl>
 			</section>
 			<h2>Terms</h2>
 			<ol>${license.terms.map((term) => html`<li>${term}</li>`)}</ol>
-			<p class="muted">${operatorName} recorded this licence when both sides agreed the deal. This page always shows its current status.</p>`,
+			<p class="muted">${operatorName} recorded this license when both sides agreed the deal. This page always shows its current status.</p>`,
 	});
 }
 
 export function renderMissingLicensePage(): string {
 	return renderPage({
-		title: "Licence not found",
-		body: html`<p>No licence has this address. Check that you have the whole link, or ask its sender to share it again.</p>`,
+		title: "License not found",
+		body: html`<p>No license has this address. Check that you have the whole link, or ask its sender to share it again.</p>`,
 	});
 }

@@ -145,5 +145,5 @@ it("does not serve a license at its request's ID", async () => {
 	const response = await app.request().get(`/licenses/${request.id}`);
 
 	expect(response.status).toBe(404);
-	expect(response.text).toContain("Licence not found");
+	expect(response.text).toContain("License not found");
 });

@@ -43,7 +43,7 @@ export function renderMailHtml(content: MailContent, sender: Sender): string {
 		<tr><td style="padding:28px 24px 12px;border-radius:0 0 16px 16px;background:#ffffff">
 			<h1 style="margin:0 0 12px;font-size:22px;line-height:28px;font-weight:600">${subject}</h1>
 			${paragraphs.map((text) => html`<p style="margin:0 0 16px">${text}</p>`)}
-			${code && html`<p style="margin:0 0 16px;padding:20px 0;border-radius:8px;background:#f3f1ee;font-size:32px;font-weight:600;letter-spacing:8px;text-align:center">${code}</p>`}
+			${code && html`<p style="margin:0 0 16px;padding:20px 16px;border-radius:8px;background:#f3f1ee;font-size:32px;line-height:44px;font-weight:600;letter-spacing:8px;text-align:center">${code}</p>`}
 			${action && html`<p style="margin:0 0 16px"><a href="${action.url}" style="display:block;padding:12px;border-radius:8px;background:#1e1b1a;color:#faf8f6;font-weight:500;text-align:center;text-decoration:none">${action.label}</a></p>`}
 			${footnote && html`<p style="margin:0 0 16px;color:#5a5755;font-size:14px;line-height:20px">${footnote}</p>`}
 		</td></tr>

@@ -4,7 +4,7 @@ function createPixels(...hexColors: string[]) {
 	return Buffer.from(hexColors.map((color) => `${color}ff`).join(""), "hex");
 }
 
-it("orders colours by frequency", () => {
+it("orders colors by frequency", () => {
 	const pixels = createPixels(
 		"0000ff",
 		"00ff00",
@@ -17,13 +17,13 @@ it("orders colours by frequency", () => {
 	expect(getDominantColors(pixels)).toEqual(["#ff0000", "#00ff00", "#0000ff"]);
 });
 
-it("skips a shade of a colour that it has taken", () => {
+it("skips a shade of a color that it has taken", () => {
 	const pixels = createPixels("ff0000", "ff0000", "d00000", "00ff00", "0000ff");
 
 	expect(getDominantColors(pixels)).toEqual(["#ff0000", "#00ff00", "#0000ff"]);
 });
 
-it("repeats the colour of a plain image", () => {
+it("repeats the color of a plain image", () => {
 	expect(getDominantColors(createPixels("102030"))).toEqual([
 		"#102030",
 		"#102030",

@@ -1,11 +1,11 @@
 const COLOR_COUNT = 3;
 const BUCKET_BITS = 3;
-/** Euclidean distance in RGB below which two colours count as one. */
+/** Euclidean distance in RGB below which two colors count as one. */
 const MINIMUM_DISTANCE = 64;
 
 type Color = number[];
 
-/** The three most frequent distinct colours of opaque RGBA pixels, as hex. */
+/** The three most frequent distinct colors of opaque RGBA pixels, as hex. */
 export function getDominantColors(pixels: Uint8Array): string[] {
 	const colors = groupSimilarPixels(pixels)
 		.sort((first, second) => second.length - first.length)

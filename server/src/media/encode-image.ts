@@ -24,7 +24,7 @@ sharp.unblock({
 	],
 });
 
-/** Square WebP files without metadata, with the image's blurhash and colours. */
+/** Square WebP files without metadata, with the image's blurhash and colors. */
 export async function encodeImage(filePath: string, field: string) {
 	const { data, info } = await decodeSquare(filePath, field);
 	const resizeTo = (width: number, withoutEnlargement: boolean) =>

@@ -6,7 +6,7 @@ export const FONT_DIRECTORY = path.dirname(
 	require.resolve("@fontsource-variable/rubik/index.css"),
 );
 
-/** The app's colour and type tokens, for served pages. */
+/** The app's color and type tokens, for served pages. */
 export const PAGE_STYLES = html`<style>
 	:root {
 		color-scheme: light dark;

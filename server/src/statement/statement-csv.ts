@@ -18,8 +18,8 @@ const REFERENCE_HEADERS = { currency: "Currency", requestId: "Reference" };
 const HEADERS: Record<RequestParty, Record<string, string>> = {
 	owner: {
 		...SONG_HEADERS,
-		otherPartyName: "Creator",
-		amount: "Paid to creator",
+		otherPartyName: "Influencer",
+		amount: "Paid to influencer",
 		fee: "Service fee",
 		total: "Total charged",
 		...REFERENCE_HEADERS,

@@ -41,7 +41,7 @@ it("lists an owner's payments with the fee and the total", async () => {
 	const request = await createPaidRequest();
 
 	expect(await downloadRows(request.owner)).toEqual([
-		"Date (UTC),Song,Artist,Creator,Paid to creator,Service fee,Total charged,Currency,Reference",
+		"Date (UTC),Song,Artist,Influencer,Paid to influencer,Service fee,Total charged,Currency,Reference",
 		`${getToday()},Night Ferry,Lúa,Ivan Influencer,80.00,8.00,88.00,USD,${request.id}`,
 	]);
 });

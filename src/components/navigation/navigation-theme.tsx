@@ -3,7 +3,7 @@ import { StatusBar } from "expo-status-bar";
 import { type ReactNode, useMemo } from "react";
 import { useUnistyles } from "react-native-unistyles";
 
-/** Matches the status bar, and the colour behind screen transitions, to the theme. */
+/** Matches the status bar, and the color behind screen transitions, to the theme. */
 export function NavigationTheme({ children }: { children: ReactNode }) {
 	const { isDark, colors } = useUnistyles().theme;
 	const navigationTheme = useMemo(() => {

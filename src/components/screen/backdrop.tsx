@@ -8,7 +8,7 @@ import { durations } from "~/theme/themes";
 
 type Props = { first: string; second: string; third: string };
 
-/** Three radial gradients in a cover's colours, clamped so that text keeps its contrast. */
+/** Three radial gradients in a cover's colors, clamped so that text keeps its contrast. */
 export const Backdrop = memo(function Backdrop({
 	first,
 	second,

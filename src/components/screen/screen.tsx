@@ -29,7 +29,7 @@ import {
 const BLUR_SCROLL_OFFSET = 4;
 
 export type ScreenProps = HeaderProps & {
-	/** The cover colours that tint the screen. */
+	/** The cover colors that tint the screen. */
 	palette?: Palette;
 	/** Stays above the keyboard or the safe area; usually an `ActionBar`. */
 	footer?: ReactNode;

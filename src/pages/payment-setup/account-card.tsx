@@ -67,7 +67,7 @@ export function AccountCard(props: Props) {
 	const statusText = t(`paymentSetup.status.${status}`);
 	return (
 		<View style={styles.card}>
-			{/* White text keeps 4.5:1 over these two colours of the palette. */}
+			{/* White text keeps 4.5:1 over these two colors of the palette. */}
 			<LinearGradient
 				colors={[brandPalette[2], brandPalette[1]]}
 				start={{ x: 0, y: 1 }}

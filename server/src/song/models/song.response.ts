@@ -17,7 +17,7 @@ export class SongSummaryResponse {
 	artist: string;
 	coverUrl: string | null;
 	coverBlurhash: string | null;
-	/** Three hex colours, or none without a cover. */
+	/** Three hex colors, or none without a cover. */
 	coverColors: string[];
 	remainingCents: number;
 }
