@@ -1,3 +1,4 @@
+import { randomInt } from "node:crypto";
 import { screen, waitFor } from "@testing-library/react-native";
 import { openBrowserAsync } from "expo-web-browser";
 import { getAnnouncements } from "~test/announcements";
@@ -19,10 +20,13 @@ it("opens a labelled link in the browser", async () => {
 	expect(openBrowserAsync).toHaveBeenCalledWith(url);
 });
 
+// Both presets share one database, in which a repeated link gets a warning of its own.
+const postId = randomInt(1e9, 1e10);
+
 it.each([
-	["https://www.tiktok.com/@stranger/video/5102", /handle isn't on/],
-	["https://vm.tiktok.com/ZM5103/", /can't be compared with full links/],
-	["https://clips.example.com/5104", /^clips\.example\.com\. Not a link/],
+	[`https://www.tiktok.com/@stranger/video/${postId}`, /handle isn't on/],
+	[`https://vm.tiktok.com/ZM${postId}/`, /can't be compared with full links/],
+	[`https://clips.example.com/${postId}`, /^clips\.example\.com\. Not a link/],
 ])("flags %s", async (url, expectedName) => {
 	const { owner, request } = await createProofInReview([url]);
 
