@@ -97,6 +97,8 @@ export const socialAccounts = pgTable(
 	},
 	(table) => [
 		uniqueIndex("social_accounts_user_index").on(table.userId, table.position),
+		// Sorting offers by followers reads the largest count of each influencer.
+		index("social_accounts_followers_index").on(table.userId, table.followers),
 	],
 );
 

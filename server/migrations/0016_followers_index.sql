@@ -1,0 +1,1 @@
+CREATE INDEX "social_accounts_followers_index" ON "social_accounts" USING btree ("user_id","followers");
