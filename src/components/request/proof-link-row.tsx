@@ -44,7 +44,11 @@ export function ProofLinkRow({ link, showsChecks = false }: Props) {
 	return (
 		<Pressable
 			role="link"
-			aria-label={[label, ...checks.map(({ text }) => text)].join(". ")}
+			aria-label={
+				checks.length > 0
+					? `${label}. ${checks.map(({ text }) => text).join(" ")}`
+					: label
+			}
 			accessibilityHint={link.url}
 			onPress={() => void openLink(link.url)}
 			style={styles.link}
