@@ -232,3 +232,17 @@ it("clears the handle's error when a valid one fills in the link", async () => {
 		expect(screen.queryByRole("alert")).not.toBeOnTheScreen(),
 	);
 });
+
+it("keeps a bio that another device saved meanwhile", async () => {
+	const user = await createInfluencer();
+	await openEditProfile(user);
+	await user.api.patch("/users/me", { body: { bio: "Dance videos" } });
+
+	fillLastField("Full name", "Jules Kim");
+	await pressButtons("Save");
+
+	expect(await getSavedUser(user)).toMatchObject({
+		fullName: "Jules Kim",
+		bio: "Dance videos",
+	});
+});

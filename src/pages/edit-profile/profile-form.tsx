@@ -1,5 +1,6 @@
 import { yupResolver } from "@hookform/resolvers/yup";
 import { useQueryClient } from "@tanstack/react-query";
+import { useState } from "react";
 import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import type { Schemas } from "~/api/client";
@@ -26,6 +27,7 @@ export function ProfileForm({ user }: { user: Schemas["UserResponse"] }) {
 	const role = useRole();
 	const device = useDevice();
 	const queryClient = useQueryClient();
+	const [initialUser] = useState(user);
 	const form = useForm<ProfileValues>({
 		resolver: yupResolver(profileSchema),
 		defaultValues: getProfileValues(user),
@@ -43,7 +45,7 @@ export function ProfileForm({ user }: { user: Schemas["UserResponse"] }) {
 	const submission = useFormSubmission(form, {
 		save: async (values) =>
 			updateCurrentUser(queryClient, {
-				...toProfileChanges(values),
+				...toProfileChanges(values, initialUser),
 				photoId: await savePhoto(values.photo),
 			}),
 		onSaved: () => {

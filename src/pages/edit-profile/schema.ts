@@ -1,5 +1,6 @@
 import { t } from "i18next";
 import { array, type InferType, mixed, object, string } from "yup";
+import { getChangedFields } from "~/api/changed-fields";
 import type { Schemas } from "~/api/client";
 import { getFieldErrorMessage } from "~/api/error-message";
 import { enumValues, limits } from "~/api/generated/limits";
@@ -73,9 +74,12 @@ export function getProfileValues(user: Schemas["UserResponse"]): ProfileValues {
 	};
 }
 
-/** Converts validated `values`, except the photo, to the API's forms. */
-export function toProfileChanges(values: ProfileValues) {
-	return {
+/** Converts the validated `values` that differ from `user`, except the photo, to the API's forms. */
+export function toProfileChanges(
+	values: ProfileValues,
+	user: Schemas["UserResponse"],
+) {
+	const fields = {
 		fullName: cleanText(values.fullName),
 		bio: cleanText(values.bio),
 		socialAccounts: values.socialAccounts.map((account) => ({
@@ -85,4 +89,11 @@ export function toProfileChanges(values: ProfileValues) {
 			profileUrl: getParsedValue(parseLink(account.profileUrl)),
 		})),
 	};
+	return getChangedFields(fields, {
+		fullName: user.fullName,
+		bio: user.bio ?? "",
+		socialAccounts: user.socialAccounts.map(
+			({ id, userId, ...account }) => account,
+		),
+	});
 }

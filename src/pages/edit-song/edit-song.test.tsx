@@ -147,3 +147,20 @@ it("keeps the input when a deal begins during the edit", async () => {
 	await screen.findByText("Deals are under way");
 	expect(screen.getByLabelText("Title")).toHaveDisplayValue("High Tide");
 });
+
+it("keeps a song inactive that another device deactivated meanwhile", async () => {
+	const owner = await createOwner();
+	const song = await createSong(owner, { active: true });
+	const app = await renderEditor(owner, song);
+	await owner.api.patch("/songs/{id}", {
+		path: { id: song.id },
+		body: { active: false },
+	});
+
+	await fillField("Title", "High Tide");
+
+	expect(await app.saveSong()).toMatchObject({
+		title: "High Tide",
+		active: false,
+	});
+});

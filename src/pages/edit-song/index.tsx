@@ -3,6 +3,7 @@ import { useLocalSearchParams } from "expo-router";
 import { useSetAtom } from "jotai";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
+import { getChangedFields } from "~/api/changed-fields";
 import type { Song } from "~/api/song";
 import { type SongChanges, updateSong, useSongQuery } from "~/api/song";
 import { SongForm } from "~/components/song-form/song-form";
@@ -27,10 +28,15 @@ function SongEditor({ song }: { song: Song }) {
 	const { t } = useTranslation();
 	const queryClient = useQueryClient();
 	const replacePlayerSong = useSetAtom(replaceSongAtom);
+	const [initialSong] = useState(song);
 	// Switching forms when a deal begins or ends would discard the input.
-	const [isBudgetOnly] = useState(song.hasOpenDeals);
+	const isBudgetOnly = initialSong.hasOpenDeals;
 
-	async function saveSong(changes: SongChanges) {
+	async function saveSong(fields: SongChanges) {
+		const changes = getChangedFields<SongChanges>(fields, {
+			...initialSong,
+			coverId: initialSong.coverUrl ? undefined : null,
+		});
 		const savedSong = await updateSong(queryClient, song.id, changes);
 		replacePlayerSong(savedSong, changes.audioId !== undefined);
 		return savedSong;
