@@ -5,7 +5,6 @@ import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 import {
 	getQueryFallback,
-	type QueryState,
 	RefreshErrorNotice,
 } from "~/components/states/query-state";
 import { Button } from "~/primitives/button";
@@ -14,15 +13,10 @@ import { SkeletonGroup } from "~/primitives/skeleton";
 import { Spinner } from "~/primitives/spinner";
 import { useScreenLayout } from "./screen-context";
 import { useContentPadding } from "./use-content-padding";
+import { type PagedQuery, useNextPage } from "./use-next-page";
 import { useRefreshControl } from "./use-refresh-control";
 
 const SKELETON_KEYS = ["a", "b", "c", "d", "e", "f"];
-
-type PagedQuery = QueryState & {
-	hasNextPage: boolean;
-	isFetchNextPageError: boolean;
-	fetchNextPage: () => Promise<unknown>;
-};
 
 type Props<Item> = {
 	query: PagedQuery;
@@ -52,15 +46,10 @@ export function PagedList<Item extends { id: string }>({
 	const { onScroll } = useScreenLayout();
 	const padding = useContentPadding();
 	const refreshControl = useRefreshControl(onRefresh);
+	const loadNextPage = useNextPage(query, items?.length ?? 0);
 	const skeletons = (
 		<Skeletons columnCount={columnCount} renderItem={renderItem} />
 	);
-
-	function loadNextPage() {
-		if (query.hasNextPage && !query.isFetchNextPageError) {
-			void query.fetchNextPage();
-		}
-	}
 
 	return (
 		<FlashList
